@@ -1,0 +1,114 @@
+'worklet';
+
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+  Skia,
+  type SkCanvas,
+  type SkImage,
+} from '@shopify/react-native-skia';
+
+import { createAppError } from '@/domain/errors';
+import { scaleSize, type Size } from '@/domain/geometry';
+import type { ImagingContext } from '@/domain/imagingContext';
+
+import { runWithDisposal } from './disposal';
+
+export function getImageSize(image: SkImage): Size {
+  return { width: image.width(), height: image.height() };
+}
+
+/**
+ * Returns the upright image, which the caller disposes.
+ * @throws `corrupt_image` when Skia cannot decode `bytes`.
+ */
+export function decodeImage(bytes: Uint8Array): SkImage {
+  return runWithDisposal((track) => {
+    const image = Skia.Image.MakeImageFromEncoded(track(Skia.Data.fromBytes(bytes)));
+    if (!image) throw createAppError('corrupt_image', `Cannot decode ${bytes.length} bytes.`);
+    return image;
+  });
+}
+
+/** Runs `draw` on a new surface and returns its snapshot, which the caller disposes. */
+export function renderImage(
+  context: ImagingContext,
+  size: Size,
+  draw: (canvas: SkCanvas) => void,
+): SkImage {
+  return runWithDisposal((track) => {
+    const surface = track(context.createSurface(size.width, size.height));
+    draw(surface.getCanvas());
+    surface.flush();
+    return surface.makeImageSnapshot();
+  });
+}
+
+function resampleImage(context: ImagingContext, image: SkImage, size: Size): SkImage {
+  return renderImage(context, size, (canvas) => {
+    canvas.scale(size.width / image.width(), size.height / image.height());
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.None);
+  });
+}
+
+/** Returns `image` at `size`, halving in steps so that a large reduction does not alias. */
+export function resizeImage(context: ImagingContext, image: SkImage, size: Size): SkImage {
+  const reduction = Math.min(image.width() / size.width, image.height() / size.height);
+  const halvingCount = Math.max(0, Math.ceil(Math.log2(reduction)) - 1);
+  let resized = resampleImage(context, image, scaleSize(size, 2 ** halvingCount));
+  for (let step = halvingCount - 1; step >= 0; step--) {
+    const larger = resized;
+    try {
+      resized = resampleImage(context, larger, scaleSize(size, 2 ** step));
+    } finally {
+      larger.dispose();
+    }
+  }
+  return resized;
+}
+
+/** Returns unpremultiplied RGBA bytes. Use it on small images only. */
+export function readRgbaPixels(image: SkImage): Uint8Array {
+  const size = getImageSize(image);
+  const pixels = image.readPixels(0, 0, {
+    width: size.width,
+    height: size.height,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
+  if (!pixels) {
+    throw createAppError('out_of_memory', `Cannot read ${size.width} × ${size.height} pixels.`);
+  }
+  return pixels as Uint8Array;
+}
+
+/** Returns a raster image of unpremultiplied RGBA `pixels`, which the caller disposes. */
+export function createRgbaImage(pixels: Uint8Array, size: Size): SkImage {
+  return runWithDisposal((track) => {
+    const image = Skia.Image.MakeImage(
+      {
+        width: size.width,
+        height: size.height,
+        colorType: ColorType.RGBA_8888,
+        alphaType: AlphaType.Unpremul,
+      },
+      track(Skia.Data.fromBytes(pixels)),
+      size.width * 4,
+    );
+    if (!image) {
+      throw createAppError('out_of_memory', `Cannot create ${size.width} × ${size.height} image.`);
+    }
+    return image;
+  });
+}
+
+export function encodeJpeg(image: SkImage, quality: number): Uint8Array {
+  return image.encodeToBytes(ImageFormat.JPEG, quality);
+}
+
+export function encodePng(image: SkImage): Uint8Array {
+  return image.encodeToBytes(ImageFormat.PNG, 100);
+}

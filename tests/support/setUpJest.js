@@ -1,0 +1,3 @@
+const fastCheck = require('fast-check');
+
+fastCheck.configureGlobal({ seed: 20270110 });
