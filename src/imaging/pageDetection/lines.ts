@@ -1,0 +1,137 @@
+'worklet';
+
+import type { Point, Size } from '@/domain/geometry';
+
+import type { Segment } from './segments';
+
+/** An infinite line through `x`, `y` with a unit direction. */
+export interface Line extends Point {
+  directionX: number;
+  directionY: number;
+}
+
+/** A line whose `x`, `y` is the start of `BIN_COUNT` bins that span the image. */
+export interface SupportedLine extends Line {
+  binLength: number;
+  /** Cumulative edge strength by bin, for a page on the line's right and on its left. */
+  rightSupport: Float32Array;
+  leftSupport: Float32Array;
+  isFrameBorder: boolean;
+}
+
+export const BIN_COUNT = 128;
+/** Relative to the longer image side. */
+const COLLINEAR_DISTANCE = 0.009;
+const MAXIMUM_ANGLE_SINE = 0.17;
+/** A page is usually brighter than its background, so the opposite edge counts less. */
+const DARK_PAGE_WEIGHT = 0.7;
+const FRAME_BORDER_STRENGTH = 0.45;
+
+/** Returns how far along `line` it meets `other`. */
+export function getCrossingPosition(line: Line, other: Line): number {
+  return (
+    ((other.x - line.x) * other.directionY - (other.y - line.y) * other.directionX) /
+    (line.directionX * other.directionY - line.directionY * other.directionX)
+  );
+}
+
+export function intersectLines(line: Line, other: Line): Point {
+  const position = getCrossingPosition(line, other);
+  return { x: line.x + position * line.directionX, y: line.y + position * line.directionY };
+}
+
+function selectCollinear(segments: Segment[], line: Line, tolerance: number): Segment[] {
+  const { x, y, directionX, directionY } = line;
+  const selected: Segment[] = [];
+  for (let index = 0; index < segments.length; index++) {
+    const segment = segments[index];
+    const offset = (segment.x - x) * directionY - (segment.y - y) * directionX;
+    if (offset > tolerance || offset < -tolerance) continue;
+    const sine = Math.abs(segment.directionX * directionY - segment.directionY * directionX);
+    if (sine < MAXIMUM_ANGLE_SINE && sine * segment.length < 4 * tolerance) selected.push(segment);
+  }
+  return selected;
+}
+
+/** Fits a line to the non-empty `segments` by total least squares. */
+function fitLine(segments: Segment[]): Line {
+  let [total, sumX, sumY, sumXY, sumSquareDifference] = [0, 0, 0, 0, 0];
+  for (const { x, y, directionX, directionY, length, strength } of segments) {
+    const weight = length * strength;
+    const variance = (length * length) / 12;
+    total += weight;
+    sumX += weight * x;
+    sumY += weight * y;
+    sumXY += weight * (x * y + variance * directionX * directionY);
+    sumSquareDifference +=
+      weight * (x * x - y * y + variance * (directionX * directionX - directionY * directionY));
+  }
+  const [x, y] = [sumX / total, sumY / total];
+  const angle =
+    Math.atan2(2 * (sumXY / total - x * y), sumSquareDifference / total - x * x + y * y) / 2;
+  return { x, y, directionX: Math.cos(angle), directionY: Math.sin(angle) };
+}
+
+function measureSupport(line: Line, segments: Segment[], size: Size): SupportedLine {
+  const { directionX, directionY } = line;
+  const span = 1.1 * Math.hypot(size.width, size.height);
+  const binLength = span / BIN_COUNT;
+  const start =
+    (size.width / 2 - line.x) * directionX + (size.height / 2 - line.y) * directionY - span / 2;
+  const x = line.x + start * directionX;
+  const y = line.y + start * directionY;
+  const rightSupport = new Float32Array(BIN_COUNT + 1);
+  const leftSupport = new Float32Array(BIN_COUNT + 1);
+  for (const segment of segments) {
+    const center = (segment.x - x) * directionX + (segment.y - y) * directionY;
+    const isForward = segment.directionX * directionX + segment.directionY * directionY > 0;
+    const right = segment.strength * (isForward || !segment.hasPolarity ? 1 : DARK_PAGE_WEIGHT);
+    const left = segment.strength * (!isForward || !segment.hasPolarity ? 1 : DARK_PAGE_WEIGHT);
+    const lastBin = Math.round((center + segment.length / 2) / binLength);
+    for (let bin = Math.round((center - segment.length / 2) / binLength); bin <= lastBin; bin++) {
+      if (right > rightSupport[bin]) rightSupport[bin] = right;
+      if (left > leftSupport[bin]) leftSupport[bin] = left;
+    }
+  }
+  for (let bin = 1; bin <= BIN_COUNT; bin++) {
+    rightSupport[bin] += rightSupport[bin - 1];
+    leftSupport[bin] += leftSupport[bin - 1];
+  }
+  const isFrameBorder = false;
+  return { x, y, directionX, directionY, binLength, rightSupport, leftSupport, isFrameBorder };
+}
+
+/** Returns the image's four borders, which stand in for the sides of a page that they cut. */
+export function createFrameBorders(size: Size): SupportedLine[] {
+  const { width, height } = size;
+  return [
+    { x: width / 2, y: 0, directionX: 1, directionY: 0, length: width },
+    { x: width, y: height / 2, directionX: 0, directionY: 1, length: height },
+    { x: width / 2, y: height, directionX: -1, directionY: 0, length: width },
+    { x: 0, y: height / 2, directionX: 0, directionY: -1, length: height },
+  ].map((border) => {
+    const segment = { ...border, strength: FRAME_BORDER_STRENGTH, hasPolarity: true };
+    return { ...measureSupport(border, [segment], size), isFrameBorder: true };
+  });
+}
+
+/** Merges collinear `segments`, and returns the `lineCount` lines with the most support. */
+export function mergeSegments(segments: Segment[], size: Size, lineCount: number): SupportedLine[] {
+  const tolerance = COLLINEAR_DISTANCE * Math.max(size.width, size.height);
+  const seeds = [...segments].sort(
+    (first, second) => second.length * second.strength - first.length * first.strength,
+  );
+  const merged = new Set<Segment>();
+  const lines: SupportedLine[] = [];
+  for (const seed of seeds) {
+    if (lines.length >= 1.5 * lineCount) break;
+    if (merged.has(seed)) continue;
+    const members = selectCollinear(segments, seed, tolerance);
+    const line = fitLine(members);
+    for (const member of members) merged.add(member);
+    lines.push(measureSupport(line, selectCollinear(segments, line, 1.3 * tolerance), size));
+  }
+  const getTotal = (line: SupportedLine) =>
+    line.rightSupport[BIN_COUNT] + line.leftSupport[BIN_COUNT];
+  return lines.sort((first, second) => getTotal(second) - getTotal(first)).slice(0, lineCount);
+}

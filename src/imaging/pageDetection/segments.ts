@@ -1,0 +1,154 @@
+'worklet';
+
+import type { Point } from '@/domain/geometry';
+import type { LumaImage } from '@/domain/still';
+
+/** A straight edge around its centre `x`, `y`. */
+export interface Segment extends Point {
+  /** A unit vector. The brighter side is on its right, as inside a clockwise outline. */
+  directionX: number;
+  directionY: number;
+  length: number;
+  /** From 0 for a barely visible edge to 1. */
+  strength: number;
+  /** False for an edge between hues, which has no brighter side. */
+  hasPolarity: boolean;
+}
+
+interface EdgeMap {
+  gradientsX: Int16Array;
+  gradientsY: Int16Array;
+  /** 1 where the gradient peaks across an edge and no segment holds the pixel yet. */
+  isEdge: Uint8Array;
+  edgeIndices: number[];
+}
+
+/** Sobel magnitudes, which are four times the height of a step. */
+const MINIMUM_MAGNITUDE = 10;
+const HALF_STRENGTH_MAGNITUDE = 14;
+const MINIMUM_ALIGNMENT = Math.cos(Math.PI / 9);
+const MINIMUM_PIXEL_COUNT = 8;
+
+function createEdgeMap(image: LumaImage): EdgeMap {
+  const { pixels, width } = image;
+  const gradientsX = new Int16Array(pixels.length);
+  const gradientsY = new Int16Array(pixels.length);
+  const energies = new Int32Array(pixels.length);
+  const minimumEnergy = MINIMUM_MAGNITUDE * MINIMUM_MAGNITUDE;
+  const strongIndices: number[] = [];
+  for (let rowStart = width; rowStart < pixels.length - width; rowStart += width) {
+    // The Sobel kernel is separable, so each column's sum and difference serve three pixels.
+    let leftSum = 0;
+    let leftDifference = 0;
+    let sum = 0;
+    let difference = 0;
+    for (let right = rowStart, rowEnd = rowStart + width; right < rowEnd; right++) {
+      const above = pixels[right - width];
+      const below = pixels[right + width];
+      const rightSum = above + 2 * pixels[right] + below;
+      const gradientX = rightSum - leftSum;
+      const gradientY = leftDifference + 2 * difference + below - above;
+      const energy = gradientX * gradientX + gradientY * gradientY;
+      if (energy >= minimumEnergy && right > rowStart + 1) {
+        const index = right - 1;
+        gradientsX[index] = gradientX;
+        gradientsY[index] = gradientY;
+        energies[index] = energy;
+        strongIndices.push(index);
+      }
+      leftSum = sum;
+      sum = rightSum;
+      leftDifference = difference;
+      difference = below - above;
+    }
+  }
+
+  const isEdge = new Uint8Array(pixels.length);
+  const edgeIndices: number[] = [];
+  for (let position = 0; position < strongIndices.length; position++) {
+    const index = strongIndices[position];
+    const energy = energies[index];
+    const gradientX = gradientsX[index];
+    const step = 2 * gradientX * gradientX > energy ? 1 : width;
+    if (energy > energies[index - step] && energy >= energies[index + step]) {
+      isEdge[index] = 1;
+      edgeIndices.push(index);
+    }
+  }
+  return { gradientsX, gradientsY, isEdge, edgeIndices };
+}
+
+/** Removes from `edges` the connected pixels whose gradient agrees with that at `seedIndex`. */
+function growChain(edges: EdgeMap, seedIndex: number, neighborOffsets: number[]): number[] {
+  const { gradientsX, gradientsY, isEdge } = edges;
+  const minimumSquaredAlignment = MINIMUM_ALIGNMENT * MINIMUM_ALIGNMENT;
+  const chain = [seedIndex];
+  let sumX = gradientsX[seedIndex];
+  let sumY = gradientsY[seedIndex];
+  isEdge[seedIndex] = 0;
+  for (let position = 0; position < chain.length; position++) {
+    const origin = chain[position];
+    for (let neighbor = 0; neighbor < 8; neighbor++) {
+      const index = origin + neighborOffsets[neighbor];
+      if (!isEdge[index]) continue;
+      const x = gradientsX[index];
+      const y = gradientsY[index];
+      const product = x * sumX + y * sumY;
+      const limit = minimumSquaredAlignment * (x * x + y * y) * (sumX * sumX + sumY * sumY);
+      if (product < 0 || product * product < limit) continue;
+      isEdge[index] = 0;
+      chain.push(index);
+      sumX += x;
+      sumY += y;
+    }
+  }
+  return chain;
+}
+
+/** Fits a segment to the pixels of `chain` by total least squares. */
+function fitSegment(edges: EdgeMap, chain: number[], width: number): Segment {
+  const count = chain.length;
+  let [sumX, sumY, sumXX, sumXY, sumYY, gradientX, gradientY] = [0, 0, 0, 0, 0, 0, 0];
+  for (let position = 0; position < count; position++) {
+    const index = chain[position];
+    const x = index % width;
+    const y = (index - x) / width;
+    sumX += x;
+    sumY += y;
+    sumXX += x * x;
+    sumXY += x * y;
+    sumYY += y * y;
+    gradientX += edges.gradientsX[index];
+    gradientY += edges.gradientsY[index];
+  }
+  const varianceX = (sumXX - (sumX * sumX) / count) / count;
+  const varianceY = (sumYY - (sumY * sumY) / count) / count;
+  const covariance = (sumXY - (sumX * sumY) / count) / count;
+  const angle = Math.atan2(2 * covariance, varianceX - varianceY) / 2;
+  const sign = Math.cos(angle) * gradientY > Math.sin(angle) * gradientX ? 1 : -1;
+  const magnitude = Math.hypot(gradientX, gradientY) / count;
+  return {
+    x: sumX / count + 0.5,
+    y: sumY / count + 0.5,
+    directionX: sign * Math.cos(angle),
+    directionY: sign * Math.sin(angle),
+    length: Math.sqrt(12 * (varianceX + varianceY)),
+    strength: magnitude / (magnitude + HALF_STRENGTH_MAGNITUDE),
+    hasPolarity: true,
+  };
+}
+
+/** Returns the straight edges of `image`. Texture and text yield few, since their edges are short. */
+export function findSegments(image: LumaImage): Segment[] {
+  const { width } = image;
+  const edges = createEdgeMap(image);
+  const { edgeIndices, isEdge } = edges;
+  const neighborOffsets = [-width - 1, -width, -width + 1, -1, 1, width - 1, width, width + 1];
+  const segments: Segment[] = [];
+  for (let position = 0; position < edgeIndices.length; position++) {
+    if (!isEdge[edgeIndices[position]]) continue;
+    const chain = growChain(edges, edgeIndices[position], neighborOffsets);
+    if (chain.length >= MINIMUM_PIXEL_COUNT) segments.push(fitSegment(edges, chain, width));
+  }
+  return segments;
+}

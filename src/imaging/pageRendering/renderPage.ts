@@ -1,0 +1,112 @@
+'worklet';
+
+import { FilterMode, MipmapMode, Skia, type SkImage } from '@shopify/react-native-skia';
+
+import { limitSize, scaleSize, type Quad, type Size } from '@/domain/geometry';
+import type { ImagingContext } from '@/domain/imagingContext';
+import type { PageLook } from '@/domain/pageLook';
+
+import { runWithDisposal } from '../disposal';
+import { decodeImage, encodeJpeg, getImageSize, renderImage, resizeImage } from '../images';
+import { applyLook } from './applyLook';
+import {
+  createHomography,
+  estimateRectangle,
+  getDistance,
+  invertHomography,
+  isConvexQuad,
+  scaleQuad,
+} from './perspective';
+
+export interface PageRenderRequest {
+  imageBytes: Uint8Array;
+  quad: Quad;
+  look: PageLook;
+  /** Clockwise. Any integer. */
+  quarterTurns: number;
+}
+
+/** Both images are JPEG without metadata. */
+export interface RenderedPage extends Size {
+  bytes: Uint8Array;
+  thumbnailBytes: Uint8Array;
+}
+
+/** A4 at 200 dpi. */
+const MAXIMUM_PIXEL_COUNT = 1654 * 2339;
+const MAXIMUM_SIDE = 4096;
+/** Bilinear sampling aliases beyond this reduction. */
+const MAXIMUM_WARP_REDUCTION = 2;
+const TARGET_BYTE_COUNT = 350_000;
+const JPEG_QUALITIES = [85, 72, 60, 50];
+const THUMBNAIL_SIDE = 480;
+const THUMBNAIL_QUALITY = 80;
+
+/** Returns the size with the page's true aspect ratio that loses no resolution on either axis. */
+function getFullPageSize(quad: Quad, imageSize: Size): Size {
+  const corners = scaleQuad(quad, imageSize.width, imageSize.height);
+  const [top, right, bottom, left] = corners.map((corner, index) =>
+    getDistance(corner, corners[(index + 1) % 4]),
+  );
+  const { aspectRatio } = estimateRectangle(corners, imageSize);
+  const height = Math.max(left, right, top / aspectRatio, bottom / aspectRatio);
+  return { width: height * aspectRatio, height };
+}
+
+function rectifyPage(context: ImagingContext, photo: SkImage, quad: Quad): SkImage {
+  return runWithDisposal((track) => {
+    const photoSize = getImageSize(photo);
+    const fullSize = getFullPageSize(quad, photoSize);
+    const scale = Math.min(1, Math.sqrt(MAXIMUM_PIXEL_COUNT / (fullSize.width * fullSize.height)));
+    const size = limitSize(scaleSize(fullSize, scale), MAXIMUM_SIDE);
+    const source =
+      scale * MAXIMUM_WARP_REDUCTION < 1
+        ? track(resizeImage(context, photo, scaleSize(photoSize, scale * MAXIMUM_WARP_REDUCTION)))
+        : photo;
+    const homography = createHomography(scaleQuad(quad, source.width(), source.height()));
+    return renderImage(context, size, (canvas) => {
+      canvas.clear(Skia.Color('white'));
+      canvas.scale(size.width, size.height);
+      canvas.concat(track(Skia.Matrix(invertHomography(homography))));
+      canvas.drawImageOptions(source, 0, 0, FilterMode.Linear, MipmapMode.None);
+    });
+  });
+}
+
+/** Returns the best of `JPEG_QUALITIES` within `TARGET_BYTE_COUNT`, or else the last. */
+function encodePage(page: SkImage): Uint8Array {
+  let bytes = encodeJpeg(page, JPEG_QUALITIES[0]);
+  for (const quality of JPEG_QUALITIES.slice(1)) {
+    if (bytes.length > TARGET_BYTE_COUNT) bytes = encodeJpeg(page, quality);
+  }
+  return bytes;
+}
+
+/**
+ * An `ImageJob` that rectifies, rotates and enhances the page inside `quad`.
+ * @throws `corrupt_image` when `imageBytes` cannot be decoded.
+ * @throws When `quad` fails `isConvexQuad`.
+ */
+export function renderPage(context: ImagingContext, request: PageRenderRequest): RenderedPage {
+  const { imageBytes, quad, look, quarterTurns } = request;
+  if (!isConvexQuad(quad)) {
+    throw new Error(`quad must be convex and clockwise, but is ${JSON.stringify(quad)}.`);
+  }
+  const rotatedQuad = quad.map((_, index) => quad[(index + 4 - (quarterTurns % 4)) % 4]) as Quad;
+  return runWithDisposal((track) => {
+    const rectified = track(
+      runWithDisposal((trackPhoto) =>
+        rectifyPage(context, trackPhoto(decodeImage(imageBytes)), rotatedQuad),
+      ),
+    );
+    const page = look === 'original' ? rectified : track(applyLook(context, rectified, look));
+    const size = getImageSize(page);
+    const thumbnail = track(resizeImage(context, page, limitSize(size, THUMBNAIL_SIDE)));
+    return {
+      bytes: encodePage(page),
+      thumbnailBytes: encodeJpeg(thumbnail, THUMBNAIL_QUALITY),
+      width: size.width,
+      height: size.height,
+    };
+  });
+}
