@@ -24,8 +24,8 @@ export const captureSchema = z.object({
   id: z.string(),
   kind: z.enum(['photo', 'video', 'motion', 'burst_frame']),
   mode: z.enum(CAPTURE_MODES),
-  /** `saving` and `deleting` journal a file operation; only recovery reads such rows. */
-  status: z.enum(['saving', 'pending', 'kept', 'deleting']),
+  /** `saving` journals a write in progress; only recovery reads such rows. */
+  status: z.enum(['saving', 'pending', 'kept']),
   /** `unconfirmed`: the process ended during the copy, so repeating it could duplicate it. */
   libraryStatus: z.enum(['queued', 'copying', 'copied', 'unconfirmed']),
   libraryAssetId: z.string().nullable(),

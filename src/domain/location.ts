@@ -31,3 +31,11 @@ function formatDegrees(degrees: number): string {
 export function formatCoordinates({ latitude, longitude }: Coordinates): string {
   return `${formatDegrees(latitude)}, ${formatDegrees(longitude)}`;
 }
+
+/** An equirectangular approximation, accurate over the few kilometres between two fixes. */
+export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
+  const metersPerDegree = 111_195;
+  const longitudeDelta = ((to.longitude - from.longitude + 540) % 360) - 180;
+  const eastDegrees = longitudeDelta * Math.cos((from.latitude * Math.PI) / 180);
+  return Math.hypot(eastDegrees, to.latitude - from.latitude) * metersPerDegree;
+}

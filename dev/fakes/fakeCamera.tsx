@@ -1,0 +1,90 @@
+import { Image } from 'expo-image';
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import type { Camera, CameraCapabilities, ViewfinderProps } from '@/services/Camera';
+
+import { createFakeCameraSession, getSceneName } from './fakeCameraSession';
+import type { FakeEnvironment } from './fakeEnvironment';
+import { createHeadlessCamera } from './headlessCamera';
+import { renderScene } from './renderScene';
+import { detectSampleCodes } from './sampleCodes';
+
+const FRAME_INTERVAL_MS = 100;
+
+const BASIC_CAPABILITIES: CameraCapabilities = {
+  hasFlash: false,
+  hasTorch: false,
+  canFocus: true,
+  canLock: true,
+  canSwitchPosition: true,
+  zoomRange: { minimum: 1, maximum: 4 },
+  lensZoomFactors: [1],
+  exposureRange: { minimum: -2, maximum: 2 },
+  isoRange: null,
+  canSetWhiteBalance: false,
+};
+
+const FULL_CAPABILITIES: CameraCapabilities = {
+  ...BASIC_CAPABILITIES,
+  hasFlash: true,
+  hasTorch: true,
+  zoomRange: { minimum: 0.5, maximum: 10 },
+  lensZoomFactors: [0.5, 1, 3],
+  isoRange: { minimum: 50, maximum: 3200 },
+  canSetWhiteBalance: true,
+};
+
+function FakeViewfinder(props: ViewfinderProps & { environment: FakeEnvironment }) {
+  const { ref, style, environment, configuration, position, isActive, zoom } = props;
+  const { scenario } = environment;
+  const sceneName = getSceneName(environment, props);
+  const [sceneUri, setSceneUri] = useState<string>();
+
+  useImperativeHandle(ref, () => createFakeCameraSession(environment, { configuration, position }));
+
+  useEffect(() => {
+    void renderScene(environment, sceneName).then(environment.createImageUri).then(setSceneUri);
+  }, [environment, sceneName]);
+
+  const reportStart = useEffectEvent(() => {
+    if (scenario.camera === 'error') return props.onError(new Error('Simulated camera failure.'));
+    const isBasic = scenario.camera === 'basic' || position === 'front';
+    props.onReady(isBasic ? BASIC_CAPABILITIES : FULL_CAPABILITIES);
+  });
+  const emitFrame = useEffectEvent(() => {
+    if (configuration.type === 'code') {
+      configuration.onCodesDetected(detectSampleCodes(scenario.code));
+    } else if (configuration.type === 'document') {
+      const image = { pixels: new Uint8Array(48 * 64).fill(200), width: 48, height: 64 };
+      configuration.onFrameAnalyzed(configuration.detectPage(image), image);
+    }
+  });
+  useEffect(() => {
+    if (!isActive) return;
+    reportStart();
+    const timer = setInterval(() => emitFrame(), FRAME_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isActive, position, configuration.type]);
+
+  const zoomStyle = useAnimatedStyle(() => ({ transform: [{ scale: Math.max(1, zoom.get()) }] }));
+  return (
+    <View testID={isActive ? 'active-camera' : 'inactive-camera'} style={[style, styles.frame]}>
+      <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
+        <Image source={sceneUri} accessibilityLabel="" alt="" style={StyleSheet.absoluteFill} />
+      </Animated.View>
+    </View>
+  );
+}
+
+export function createFakeCamera(environment: FakeEnvironment): Camera {
+  return {
+    ...createHeadlessCamera(environment),
+    Viewfinder: (props) => <FakeViewfinder {...props} environment={environment} />,
+  };
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', pointerEvents: 'none' },
+});

@@ -1,0 +1,21 @@
+import { parseJpeg } from '@/export/jpeg';
+import type { ImagePicker } from '@/services/ImagePicker';
+
+import type { FakeEnvironment } from './fakeEnvironment';
+import { renderScene } from './renderScene';
+
+export function createFakeImagePicker(environment: FakeEnvironment): ImagePicker {
+  const { scenario, fileStorage } = environment;
+  return {
+    async pickImages() {
+      if (scenario.picker === 'dismissed') return [];
+      const bytes = await renderScene(environment, 'page');
+      const path = `picker/${crypto.randomUUID()}.jpg`;
+      const isCorrupt = scenario.picker === 'corrupt';
+      fileStorage.files.set(path, isCorrupt ? new TextEncoder().encode('not an image') : bytes);
+      const size =
+        scenario.picker === 'oversized' ? { width: 30_000, height: 30_000 } : parseJpeg(bytes).size;
+      return [{ ...size, uri: fileStorage.getUri(path) }];
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import type { TextRecognizer } from '@/services/TextRecognizer';
+
+import type { FakeEnvironment } from './fakeEnvironment';
+import { SAMPLE_PAGE_LINES } from './samplePage';
+import { simulateOutcome } from './scenario';
+
+export function createFakeTextRecognizer({ scenario }: FakeEnvironment): TextRecognizer {
+  return {
+    getSupportedScripts: async () => ['latin', 'chinese', 'devanagari', 'japanese', 'korean'],
+    async recognize() {
+      await simulateOutcome(scenario.ocr, 'text recognizer');
+      if (scenario.ocr === 'empty') return [];
+      const repeatCount = scenario.ocr === 'long' ? 100 : 1;
+      // Reversed, because real recognizers do not return lines in reading order.
+      return SAMPLE_PAGE_LINES.map((line) => ({
+        ...line,
+        text: Array(repeatCount).fill(line.text).join(' '),
+      })).reverse();
+    },
+  };
+}

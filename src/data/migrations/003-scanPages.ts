@@ -1,0 +1,6 @@
+export const CREATE_SCAN_PAGES = `
+CREATE TABLE scanPages (
+  id TEXT PRIMARY KEY NOT NULL,
+  scanId TEXT NOT NULL REFERENCES scans (id) ON DELETE CASCADE
+);
+`;

@@ -1,0 +1,3 @@
+export const CREATE_RECORDINGS = `
+CREATE TABLE recordings (id TEXT PRIMARY KEY NOT NULL);
+`;

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { countCharacters } from './text';
+
+export const MAX_PRESET_NAME_LENGTH = 40;
+export const MAX_NOTE_LENGTH = 120;
+export const MIN_WATERMARK_OPACITY = 30;
+
+export const WATERMARK_LAYOUTS = ['check_in', 'memory', 'simple'] as const;
+export const TIME_FORMATS = ['24h', '24h_seconds', '12h', '12h_seconds', 'iso8601'] as const;
+export const WATERMARK_POSITIONS = [
+  'top_left',
+  'top_right',
+  'bottom_left',
+  'bottom_center',
+  'bottom_right',
+] as const;
+
+const createTextSchema = (maximumLength: number) =>
+  z.string().refine((text) => countCharacters(text) <= maximumLength);
+
+export const watermarkPresetSchema = z.object({
+  id: z.string(),
+  name: createTextSchema(MAX_PRESET_NAME_LENGTH),
+  layout: z.enum(WATERMARK_LAYOUTS),
+  showTime: z.boolean(),
+  timeFormat: z.enum(TIME_FORMATS),
+  showPlace: z.boolean(),
+  placeStyle: z.enum(['coords', 'name']),
+  customText: createTextSchema(MAX_NOTE_LENGTH),
+  position: z.enum(WATERMARK_POSITIONS),
+  size: z.enum(['S', 'M', 'L']),
+  colorHex: z.string().regex(/^#[0-9A-F]{6}$/),
+  opacity: z.number().int().min(MIN_WATERMARK_OPACITY).max(100),
+  isActive: z.boolean(),
+  updatedAt: z.string(),
+});
+export type WatermarkPreset = z.infer<typeof watermarkPresetSchema>;
+export type TimeFormat = WatermarkPreset['timeFormat'];
+export type WatermarkLayout = WatermarkPreset['layout'];
+export type WatermarkPosition = WatermarkPreset['position'];
