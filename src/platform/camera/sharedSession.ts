@@ -1,0 +1,67 @@
+import {
+  VisionCamera,
+  type CameraController,
+  type CameraSession,
+  type CameraSessionConnection,
+} from 'react-native-vision-camera';
+
+export interface SessionClient {
+  createConnection(): Promise<CameraSessionConnection>;
+  /** Called after the configuration, and again whenever the system restarts the camera. */
+  onStarted(controller: CameraController): void;
+  onError(error: Error): void;
+  onInterruptionChange(isInterrupted: boolean): void;
+}
+
+// Every viewfinder shares one session: on Android, configuring a session unbinds all others.
+let session: CameraSession | undefined;
+let owner: { client: SessionClient; controller?: CameraController } | null = null;
+let lastTask = Promise.resolve();
+
+function notifyStarted() {
+  if (owner?.controller) owner.client.onStarted(owner.controller);
+}
+
+async function createSession(): Promise<CameraSession> {
+  const created = await VisionCamera.createCameraSession(false);
+  created.addOnStartedListener(notifyStarted);
+  created.addOnErrorListener((error) => owner?.client.onError(error));
+  created.addOnInterruptionStartedListener(() => owner?.client.onInterruptionChange(true));
+  created.addOnInterruptionEndedListener(() => owner?.client.onInterruptionChange(false));
+  return created;
+}
+
+/**
+ * Configures and starts the session for `client`, replacing any earlier client. Returns the
+ * function that releases it. The session stops unless another client has acquired it by then.
+ */
+export function acquireSession(client: SessionClient): () => void {
+  const claim: NonNullable<typeof owner> = { client };
+  owner = claim;
+
+  async function startSession() {
+    session ??= await createSession();
+    const connection = await client.createConnection();
+    if (owner !== claim) return;
+    const [controller] = await session.configure([connection]);
+    if (owner !== claim) return;
+    await session.start();
+    claim.controller = controller;
+    // Android opens the camera after `start` resolves, and then calls the started listener.
+    if (owner === claim && session.isRunning) notifyStarted();
+  }
+
+  async function stopSession() {
+    if (!owner) await session?.stop();
+  }
+
+  lastTask = lastTask.then(startSession).catch((error: Error) => {
+    if (owner === claim) client.onError(error);
+  });
+
+  return () => {
+    if (owner !== claim) return;
+    owner = null;
+    lastTask = lastTask.then(stopSession).catch(client.onError);
+  };
+}
