@@ -1,0 +1,39 @@
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import { isIos, PLATFORMS, selectPlatform } from '@tests/support/nativeMocks/platform';
+
+import { imagePicker } from './imagePicker';
+
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+/** Picks three HEIC originals, and converts them under the conditions that the library does. */
+async function pickHeicOriginals({ quality = 1, preferredAssetRepresentationMode }) {
+  const isConverted = isIos() ? preferredAssetRepresentationMode === 'compatible' : quality < 1;
+  const assets = [0, 1, 2].map((index) => ({
+    uri: `file:///cache/${index}.${isConverted ? 'jpg' : 'heic'}`,
+    width: 3000,
+    height: 4000,
+    type: 'image',
+  }));
+  return { canceled: false, assets };
+}
+
+describe.each(PLATFORMS)('imagePicker on %s', (platform) => {
+  selectPlatform(platform);
+
+  test('returns JPEG copies of HEIC originals, up to the limit', async () => {
+    launchImageLibraryAsync.mockImplementationOnce(pickHeicOriginals);
+    expect(await imagePicker.pickImages(2)).toEqual([
+      { uri: 'file:///cache/0.jpg', width: 3000, height: 4000 },
+      { uri: 'file:///cache/1.jpg', width: 3000, height: 4000 },
+    ]);
+  });
+});
+
+test('resolves empty when the picker is dismissed', async () => {
+  launchImageLibraryAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  expect(await imagePicker.pickImages(1)).toEqual([]);
+});
