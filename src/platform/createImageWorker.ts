@@ -45,7 +45,7 @@ export function createImageWorker(): ImageWorker {
 
   async function run<Input, Output>(job: ImageJob<Input, Output>, input: Input): Promise<Output> {
     const fonts = await loadFonts();
-    runtime ??= createWorkletRuntime({ name: 'image-worker', enableEventLoop: false });
+    runtime ??= createWorkletRuntime({ name: 'image-worker' });
     return runOnRuntimeAsync(runtime, runImageJob<Input, Output>, job, input, fonts, gpuAccess);
   }
 
