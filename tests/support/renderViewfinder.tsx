@@ -1,6 +1,6 @@
 import { act, fireEvent, render } from '@testing-library/react-native';
 import * as React from 'react';
-import * as ReactNative from 'react-native';
+import { Platform } from 'react-native';
 import * as Reanimated from 'react-native-reanimated';
 import * as Worklets from 'react-native-worklets';
 
@@ -21,12 +21,15 @@ export const advanceTime = (durationMs = 0) => act(() => jest.advanceTimersByTim
 
 export function loadCameraAdapter(platform) {
   jest.useFakeTimers();
-  jest.resetModules();
-  ReactNative.Platform.OS = platform;
+  Platform.OS = platform;
   for (const [name, module] of Object.entries(SHARED_MODULES)) jest.doMock(name, () => module);
   jest.doMock('react-native-nitro-modules', () => ({ callback: (f) => ({ f }) }));
   const phone = mockVisionCamera(platform);
-  return { phone, camera: jest.requireActual('@/platform/camera/camera').camera };
+  let camera;
+  jest.isolateModules(() => {
+    camera = jest.requireActual('@/platform/camera/camera').camera;
+  });
+  return { phone, camera };
 }
 
 /** Mounts a 300 × 400 viewfinder and waits until its camera has started. */

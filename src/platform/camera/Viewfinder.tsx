@@ -1,20 +1,18 @@
-import { useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { callback } from 'react-native-nitro-modules';
+import { useEffect, useImperativeHandle, useLayoutEffect, useState } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
-import { NativePreviewView, type PreviewView } from 'react-native-vision-camera';
+import { NativePreviewView } from 'react-native-vision-camera';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Point, Size } from '@/domain/geometry';
 import type { ViewfinderProps } from '@/services/Camera';
 
 import { createCameraDriver } from './cameraDriver';
 import { getOutputsKey } from './outputs';
+import { createPreviewGeometry } from './previewGeometry';
 
 export function Viewfinder(props: ViewfinderProps) {
   const { ref, style, configuration, position, isActive, isTorchOn, zoom, proSettings } = props;
   const [driver] = useState(() => createCameraDriver(props));
-  const previewView = useRef<PreviewView>(null);
-  const viewSize = useRef<Size>({ width: 0, height: 0 });
+  const [geometry] = useState(createPreviewGeometry);
   const outputsKey = getOutputsKey(configuration, proSettings !== undefined);
 
   useLayoutEffect(() => driver.setProps(props));
@@ -41,29 +39,17 @@ export function Viewfinder(props: ViewfinderProps) {
     [zoom, setZoom],
   );
 
-  useImperativeHandle(ref, () => {
-    function createMeteringPoint({ x, y }: Point) {
-      if (!previewView.current) throw new Error('The preview view is not mounted.');
-      const { width, height } = viewSize.current;
-      return previewView.current.createMeteringPoint(x * width, y * height);
-    }
-
-    return {
+  useImperativeHandle(
+    ref,
+    () => ({
       capturePhoto: async (options) => driver.getRunningCamera().capturePhoto(options),
       captureFrame: async () => driver.getRunningCamera().captureFrame(),
       startRecording: async (fileUri) => driver.getRunningCamera().startRecording(fileUri),
-      focus: async (point) => driver.focus(createMeteringPoint(point)),
-      lockExposureAndFocus: async (point) => driver.lock(createMeteringPoint(point)),
+      focus: async (point) => driver.focus(geometry.createMeteringPoint(point)),
+      lockExposureAndFocus: async (point) => driver.lock(geometry.createMeteringPoint(point)),
       unlockExposureAndFocus: driver.unlock,
-    };
-  }, [driver]);
-
-  const hybridRef = useMemo(
-    () =>
-      callback((view: PreviewView) => {
-        previewView.current = view;
-      }),
-    [],
+    }),
+    [driver, geometry],
   );
 
   return (
@@ -73,10 +59,8 @@ export function Viewfinder(props: ViewfinderProps) {
       resizeMode="cover"
       // Android's default SurfaceView ignores clipping and screen transitions.
       implementationMode="compatible"
-      hybridRef={hybridRef}
-      onLayout={({ nativeEvent }) => {
-        viewSize.current = nativeEvent.layout;
-      }}
+      hybridRef={geometry.hybridRef}
+      onLayout={geometry.onLayout}
     />
   );
 }

@@ -73,6 +73,17 @@ test.each([
   expect(phone.photos[0].orientation).toBe(orientation);
 });
 
+test('the camera starts in a recreated Android Activity', async () => {
+  const { phone, camera, unmount } = await renderViewfinder('android');
+  unmount();
+  await advanceTime();
+
+  phone.activityIndex++;
+  await mountViewfinder(camera);
+
+  expect(phone.isRunning).toBe(true);
+});
+
 describe.each(PLATFORMS)('on %s', (platform) => {
   test('the camera runs only while the viewfinder is active', async () => {
     const { phone, props, session, updateProps } = await renderViewfinder(platform);

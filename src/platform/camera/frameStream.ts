@@ -9,6 +9,7 @@ import {
 import { provider } from 'react-native-vision-camera-worklets';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { createTaskQueue } from '@/domain/async';
 import { createAppError } from '@/domain/errors';
 
 export interface FrameStream {
@@ -71,8 +72,8 @@ function requestFrame<Result>(
 
 /** While no read is pending or recent, the output has no callback and no frame reaches JS. */
 export function createFrameReader(stream: FrameStream): FrameReader {
+  const queue = createTaskQueue();
   let isClosed = false;
-  let lastRead: Promise<unknown> = Promise.resolve();
   let rejectPendingRead: ((error: Error) => void) | undefined;
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -98,11 +99,7 @@ export function createFrameReader(stream: FrameStream): FrameReader {
   };
 
   return {
-    readFrame(convert, discard) {
-      const read = lastRead.then(() => readNextFrame(convert, discard));
-      lastRead = Promise.allSettled([read]).then(() => undefined);
-      return read;
-    },
+    readFrame: (convert, discard) => queue.enqueue(() => readNextFrame(convert, discard)),
     close() {
       isClosed = true;
       clearTimeout(idleTimer);

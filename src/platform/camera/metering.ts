@@ -1,9 +1,9 @@
 import type { CameraController, FocusOptions, MeteringPoint } from 'react-native-vision-camera';
 
+import { waitForMs } from '@/domain/async';
 import type { ProSettings } from '@/domain/capture';
 
 import { getMeteringModes } from './capabilities';
-import { waitForDelay } from './delay';
 import { measureExposure, setExposureBias, setIso, setWhiteBalance } from './manualControls';
 import { ignoreCancellation } from './nativeErrors';
 
@@ -65,7 +65,7 @@ export function createMetering(controller: CameraController, onError: (error: Er
   async function resetToAutomatic(lockPoint: MeteringPoint | null) {
     await controller.resetFocus();
     if (lockPoint) await lockAt(lockPoint);
-    else if (hasManualValue()) await waitForDelay(CONVERGENCE_MS);
+    else if (hasManualValue()) await waitForMs(CONVERGENCE_MS);
   }
 
   /** Meters again, locked at `lockPoint` if there is one. */

@@ -1,7 +1,7 @@
+import { waitForMs } from '@/domain/async';
 import { getErrorCode } from '@/domain/errors';
 import type { CameraConfiguration } from '@/services/Camera';
 
-import { waitForDelay } from './delay';
 import { createLumaImage } from './frameLuma';
 import type { FrameReader } from './frameStream';
 
@@ -28,7 +28,7 @@ export async function runPageAnalysis(
   try {
     let configuration = getConfiguration();
     while (configuration.type === 'document') {
-      const interval = waitForDelay(ANALYSIS_INTERVAL_MS);
+      const interval = waitForMs(ANALYSIS_INTERVAL_MS);
       const { quad, image } = await analyzeFrame(reader, configuration);
       configuration = getConfiguration();
       if (configuration.type === 'document') configuration.onFrameAnalyzed(quad, image);

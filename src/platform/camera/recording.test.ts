@@ -39,12 +39,20 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     const { phone, session } = await renderViewfinder(platform, { configuration: VIDEO });
     const first = await session.startRecording(FILE_URI);
     phone.recorders[0].finalize();
+    await first.finished;
     await session.startRecording(FILE_URI);
 
     await first.stop();
     await advanceTime(50);
 
     expect(phone.recorders[1].isRecording).toBe(true);
+  });
+
+  test('an overlapping start is refused before it reaches the recorder', async () => {
+    const { session } = await renderViewfinder(platform, { configuration: VIDEO });
+    await session.startRecording(FILE_URI);
+
+    await expect(session.startRecording(FILE_URI)).rejects.toThrow('has not finished');
   });
 
   test('a stop that races with the system resolves', async () => {

@@ -15,16 +15,16 @@ const UNPLAYABLE_PATTERNS = [
 const STORAGE_FULL_PATTERN = /ERROR_INSUFFICIENT_STORAGE|Code=-11807/;
 
 /** CameraX ends a recording whose recorder is garbage-collected. */
-const activeRecorders = new Set<Recorder>();
+const activeRecorders = new Map<CameraVideoOutput, Recorder>();
 
 function throwRecordingError(error: unknown): never {
   const message = String(error);
   throw STORAGE_FULL_PATTERN.test(message) ? createAppError('storage_full', message) : error;
 }
 
-async function stopRecorder(recorder: Recorder) {
+async function stopRecorder(output: CameraVideoOutput, recorder: Recorder) {
   // On iOS a finished recorder would stop the output's next recording.
-  if (!activeRecorders.has(recorder)) return;
+  if (activeRecorders.get(output) !== recorder) return;
   try {
     await recorder.stopRecording();
   } catch (error) {
@@ -40,7 +40,9 @@ export async function startRecording(
 ): Promise<Recording> {
   const filePath = decodeURIComponent(fileUri.replace(/^file:\/\//, ''));
   const recorder = await output.createRecorder({ filePath });
-  activeRecorders.add(recorder);
+  // On Android a second start throws on the recorder's thread, which ends the process.
+  if (activeRecorders.has(output)) throw new Error('The previous recording has not finished.');
+  activeRecorders.set(output, recorder);
 
   return new Promise((resolveStart, rejectStart) => {
     const finished = new Promise<void>((resolve, reject) => {
@@ -50,10 +52,10 @@ export async function startRecording(
           : resolve();
       recorder
         .startRecording(() => resolve(), onError)
-        .then(() => resolveStart({ finished, stop: () => stopRecorder(recorder) }), reject);
+        .then(() => resolveStart({ finished, stop: () => stopRecorder(output, recorder) }), reject);
     })
       .catch(throwRecordingError)
-      .finally(() => activeRecorders.delete(recorder));
+      .finally(() => activeRecorders.delete(output));
 
     // Android never settles its start when the camera closes first.
     const createEarlyEndError = () => new Error('The recording ended before its first frame.');

@@ -1,9 +1,12 @@
+import { Platform } from 'react-native';
 import {
   VisionCamera,
   type CameraController,
   type CameraSession,
   type CameraSessionConnection,
 } from 'react-native-vision-camera';
+
+import { createTaskQueue } from '@/domain/async';
 
 export interface SessionClient {
   createConnection(): Promise<CameraSessionConnection>;
@@ -16,7 +19,7 @@ export interface SessionClient {
 // Every viewfinder shares one session: on Android, configuring a session unbinds all others.
 let session: CameraSession | undefined;
 let owner: { client: SessionClient; controller?: CameraController } | null = null;
-let lastTask = Promise.resolve();
+const queue = createTaskQueue();
 
 function notifyStarted() {
   if (owner?.controller) owner.client.onStarted(owner.controller);
@@ -29,6 +32,16 @@ async function createSession(): Promise<CameraSession> {
   created.addOnInterruptionStartedListener(() => owner?.client.onInterruptionChange(true));
   created.addOnInterruptionEndedListener(() => owner?.client.onInterruptionChange(false));
   return created;
+}
+
+async function stopSession() {
+  if (owner || !session) return;
+  await session.stop();
+  // An Android session cannot start again once its Activity is destroyed, which JS can outlive.
+  if (Platform.OS === 'android') {
+    session.dispose();
+    session = undefined;
+  }
 }
 
 /**
@@ -51,17 +64,13 @@ export function acquireSession(client: SessionClient): () => void {
     if (owner === claim && session.isRunning) notifyStarted();
   }
 
-  async function stopSession() {
-    if (!owner) await session?.stop();
-  }
-
-  lastTask = lastTask.then(startSession).catch((error: Error) => {
+  queue.enqueue(startSession).catch((error: Error) => {
     if (owner === claim) client.onError(error);
   });
 
   return () => {
     if (owner !== claim) return;
     owner = null;
-    lastTask = lastTask.then(stopSession).catch(client.onError);
+    queue.enqueue(stopSession).catch(client.onError);
   };
 }

@@ -1,3 +1,5 @@
+import { createElement, useEffect } from 'react';
+
 import { createControls, createDevices } from './visionCamera/devices';
 import { provider, runOnFrameThread } from './visionCamera/frames';
 import * as outputs from './visionCamera/outputs';
@@ -15,6 +17,8 @@ function createPhone(platform) {
     sceneExposure: { iso: 200, duration: 1 / 100 },
     waitForRecordingStart: async () => {},
 
+    /** An Android session runs only in the Activity that created it. */
+    activityIndex: 0,
     isRunning: false,
     connection: null,
     configurationCount: 0,
@@ -74,7 +78,6 @@ function createCameraFactory(phone) {
 }
 
 function NativePreviewView({ hybridRef, style, onLayout }) {
-  const { createElement, useEffect } = jest.requireActual('react');
   useEffect(() => hybridRef.f({ createMeteringPoint: (x, y) => ({ x, y }) }), [hybridRef]);
   return createElement('PreviewView', { testID: 'preview-view', style, onLayout });
 }

@@ -10,13 +10,14 @@ export function createSession(phone) {
     listeners[name].push(listener);
     return { remove: () => listeners[name].splice(listeners[name].indexOf(listener), 1) };
   };
+  const { activityIndex } = phone;
   let isStarted = false;
 
   phone.emitSessionEvent = (name, payload) =>
     listeners[name].forEach((listener) => listener(payload));
 
   function openCamera() {
-    if (!isStarted || phone.isRunning) return;
+    if (!isStarted || phone.isRunning || activityIndex !== phone.activityIndex) return;
     phone.isRunning = true;
     phone.emitSessionEvent('started');
   }
@@ -61,6 +62,7 @@ export function createSession(phone) {
       isStarted = false;
       closeCamera();
     },
+    dispose: () => (phone.connection = null),
     addOnStartedListener: createSubscriber('started'),
     addOnErrorListener: createSubscriber('error'),
     addOnInterruptionStartedListener: createSubscriber('interruptionStarted'),

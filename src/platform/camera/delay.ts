@@ -1,3 +1,0 @@
-export function waitForDelay(durationMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, durationMs));
-}
