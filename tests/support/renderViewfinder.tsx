@@ -15,8 +15,6 @@ const SHARED_MODULES = {
   '@shopify/react-native-skia': jest.requireMock('@shopify/react-native-skia'),
 };
 
-export const PLATFORMS = ['ios', 'android'];
-
 export const advanceTime = (durationMs = 0) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 export function loadCameraAdapter(platform) {

@@ -1,8 +1,8 @@
+import { PLATFORMS } from '@tests/support/nativeMocks/platform';
 import {
   advanceTime,
   loadCameraAdapter,
   mountViewfinder,
-  PLATFORMS,
   renderViewfinder,
 } from '@tests/support/renderViewfinder';
 import { Platform } from 'react-native';

@@ -1,5 +1,6 @@
+import { PLATFORMS } from '@tests/support/nativeMocks/platform';
 import { createFrame } from '@tests/support/nativeMocks/visionCamera/frames';
-import { advanceTime, PLATFORMS, renderViewfinder } from '@tests/support/renderViewfinder';
+import { advanceTime, renderViewfinder } from '@tests/support/renderViewfinder';
 import fc from 'fast-check';
 
 import { readRgbaPixels } from '@/imaging/images';

@@ -1,4 +1,5 @@
-import { advanceTime, PLATFORMS, renderViewfinder } from '@tests/support/renderViewfinder';
+import { PLATFORMS } from '@tests/support/nativeMocks/platform';
+import { advanceTime, renderViewfinder } from '@tests/support/renderViewfinder';
 
 const AUTO = { ev: 0, iso: null, wbKelvin: null };
 const POINT = { x: 0.25, y: 0.5 };

@@ -1,4 +1,5 @@
-import { advanceTime, PLATFORMS, renderViewfinder } from '@tests/support/renderViewfinder';
+import { PLATFORMS } from '@tests/support/nativeMocks/platform';
+import { advanceTime, renderViewfinder } from '@tests/support/renderViewfinder';
 
 const FILE_URI = 'file:///data/Application%20Support/clip.mp4';
 const VIDEO = { type: 'video', resolution: '4k', hasAudio: true };
