@@ -1,8 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { Skia } from '@shopify/react-native-skia';
-
 import type { ImagingContext } from '@/domain/imagingContext';
 import { createCpuImagingContext } from '@dev/fakes/createCpuImagingContext';
 
@@ -25,15 +23,12 @@ const FALLBACK_FONTS = [
 
 /** Real Skia on the CPU, for tests, benchmarks and evaluation. */
 export function createNodeImagingContext(): ImagingContext {
-  const provider = Skia.TypefaceFontProvider.Make();
-  for (const [family, file] of [...BUNDLED_FONTS, ...FALLBACK_FONTS]) {
-    const data = Skia.Data.fromBytes(new Uint8Array(readFileSync(path.join(FONT_DIRECTORY, file))));
-    const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(data);
-    if (!typeface) throw new Error(`Cannot load the font file ${file}.`);
-    provider.registerFont(typeface, family);
-  }
-  return createCpuImagingContext({
-    provider,
-    fallbackFamilies: FALLBACK_FONTS.map(([family]) => family),
-  });
+  const fontFiles = [...BUNDLED_FONTS, ...FALLBACK_FONTS].map(([family, file]) => ({
+    family,
+    bytes: new Uint8Array(readFileSync(path.join(FONT_DIRECTORY, file))),
+  }));
+  return createCpuImagingContext(
+    fontFiles,
+    FALLBACK_FONTS.map(([family]) => family),
+  );
 }

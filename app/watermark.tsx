@@ -1,0 +1,1 @@
+export { WatermarkScreen as default } from '@/features/watermark/WatermarkScreen';

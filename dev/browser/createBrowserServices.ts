@@ -1,0 +1,58 @@
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { Lora_400Regular_Italic } from '@expo-google-fonts/lora/400Regular_Italic';
+import { Asset } from 'expo-asset';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { createCpuImagingContext } from '@dev/fakes/createCpuImagingContext';
+import { createFakeServices, type FakeServices } from '@dev/fakes/createFakeServices';
+import { createFakeCamera } from '@dev/fakes/fakeCamera';
+import { createInlineImageWorker } from '@dev/fakes/inlineImageWorker';
+import { createMemoryFileStorage } from '@dev/fakes/memoryFileStorage';
+import type { Scenario } from '@dev/fakes/scenario';
+
+const sceneAssets = require.context('../scenes', false, /\.jpg$/);
+
+const FONT_ASSETS = [
+  ['Inter', Inter_500Medium],
+  ['Inter', Inter_600SemiBold],
+  ['Inter', Inter_800ExtraBold],
+  ['Lora', Lora_400Regular_Italic],
+] as const;
+
+const objectUrls = new WeakMap<Uint8Array, string>();
+
+function getObjectUrl(bytes: Uint8Array | undefined): string {
+  if (!bytes) return 'data:,';
+  const url = objectUrls.get(bytes) ?? URL.createObjectURL(new Blob([bytes.slice()]));
+  objectUrls.set(bytes, url);
+  return url;
+}
+
+async function loadAssetBytes(assetModule: number): Promise<Uint8Array> {
+  const response = await fetch(Asset.fromModule(assetModule).uri);
+  return new Uint8Array(await response.arrayBuffer());
+}
+
+/** Fakes with real SQLite and Skia. Everything is in memory, so a reload is a fresh install. */
+export async function createBrowserServices(scenario: Scenario): Promise<FakeServices> {
+  const [database, fonts] = await Promise.all([
+    openDatabaseAsync(':memory:'),
+    Promise.all(
+      FONT_ASSETS.map(async ([family, asset]) => ({ family, bytes: await loadAssetBytes(asset) })),
+    ),
+  ]);
+  const environment = {
+    scenario,
+    fileStorage: createMemoryFileStorage(scenario, getObjectUrl),
+    imageWorker: createInlineImageWorker(createCpuImagingContext(fonts)),
+    stillSize: { width: 900, height: 1200 },
+    createImageUri: getObjectUrl,
+    loadScene: (name: string) => loadAssetBytes(sceneAssets(`./${name}.jpg`)),
+  };
+  return {
+    ...createFakeServices(environment, async () => database),
+    camera: createFakeCamera(environment),
+  };
+}

@@ -1,0 +1,63 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { fixedColors, radius, shadows, spacing, TOUCH_TARGET, useColors, useIsDark } from '@/theme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
+  const { label, options, value, onChange, style } = props;
+  const colors = useColors();
+  const backgroundColor = useIsDark() ? colors.border : colors.inset;
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.control, style]}>
+      <View style={[styles.track, { backgroundColor }]} />
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            label={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text variant="label" color={isSelected ? 'navy' : 'secondaryText'} isCompact>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { flexDirection: 'row', paddingHorizontal: 3 },
+  track: { borderRadius: radius.tile, bottom: 4, left: 0, position: 'absolute', right: 0, top: 4 },
+  target: { flexGrow: 1, height: TOUCH_TARGET, justifyContent: 'center', minWidth: TOUCH_TARGET },
+  segment: {
+    alignItems: 'center',
+    borderRadius: spacing.sm,
+    height: 30,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+  },
+  selected: { backgroundColor: fixedColors.white, boxShadow: shadows.thumb },
+});

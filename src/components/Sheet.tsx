@@ -1,0 +1,116 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  FadeIn,
+  FadeOut,
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import {
+  ANIMATION_MS,
+  fixedColors,
+  ImmersiveTheme,
+  radius,
+  spacing,
+  useColors,
+  useIsDark,
+} from '@/theme';
+
+import { Portal } from './Portal';
+import { Text } from './Text';
+import { useBackButton } from './useBackButton';
+
+const DISMISS_DISTANCE = 80;
+
+export interface SheetProps {
+  title: string;
+  message?: string;
+  /** Called for the backdrop, a swipe down and the back button. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function SheetPanel({ title, message, onClose, children }: SheetProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  useBackButton(true, onClose);
+
+  const drag = Gesture.Pan()
+    .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
+    .onEnd((event) => {
+      if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
+      dragOffset.set(withTiming(0, { duration: ANIMATION_MS }));
+    });
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      <Animated.View
+        entering={FadeIn.duration(ANIMATION_MS)}
+        exiting={FadeOut.duration(ANIMATION_MS)}
+        style={styles.scrim}
+      >
+        <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.backdrop} />
+      </Animated.View>
+      <Animated.View
+        entering={SlideInDown.duration(ANIMATION_MS)}
+        exiting={SlideOutDown.duration(ANIMATION_MS)}
+        style={[styles.slide, { marginTop: insets.top + spacing.xl }]}
+      >
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, { backgroundColor: colors.card }, dragStyle]}
+        >
+          <GestureDetector gesture={drag}>
+            <View style={styles.header}>
+              <View style={[styles.handle, { backgroundColor: colors.track }]} />
+              <Text variant="title" role="heading" isCompact>
+                {title}
+              </Text>
+            </View>
+          </GestureDetector>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            {message ? <Text color="secondaryText">{message}</Text> : null}
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A bottom sheet, open for as long as it is rendered. */
+export function Sheet(props: SheetProps) {
+  return (
+    <Portal>
+      <ImmersiveTheme isEnabled={useIsDark()}>
+        <SheetPanel {...props} />
+      </ImmersiveTheme>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end' },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: fixedColors.scrim },
+  backdrop: { flex: 1 },
+  slide: { flexShrink: 1 },
+  panel: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, flexShrink: 1 },
+  header: { gap: 14, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  handle: { alignSelf: 'center', borderRadius: radius.full, height: 5, width: 38 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});

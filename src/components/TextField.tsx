@@ -1,0 +1,84 @@
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { countCharacters, truncateText } from '@/domain/text';
+import { BUTTON_HEIGHT, radius, spacing, typography, useColors } from '@/theme';
+
+import { Text } from './Text';
+
+interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  /** In code points. The native limit counts UTF-16 units and would split an emoji. */
+  maximumLength: number;
+  errorMessage?: string;
+}
+
+export function TextField(props: TextFieldProps) {
+  const { label, value, onChangeText, maximumLength, errorMessage, style, ...rest } = props;
+  const colors = useColors();
+  const characterCount = countCharacters(value);
+
+  const changeText = (text: string) => {
+    // Typing into a full field must not push the end of the existing text out.
+    const isInsertionIntoFullField = characterCount >= maximumLength && text.length > value.length;
+    const isReplacement = !text.startsWith(value[0]) && !text.endsWith(value.slice(-1));
+    if (isInsertionIntoFullField && !isReplacement) return;
+    onChangeText(truncateText(text, maximumLength));
+  };
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.header}>
+        <Text variant="label" color="secondaryText">
+          {label}
+        </Text>
+        <Text
+          variant="secondary"
+          color={characterCount >= maximumLength ? 'accent' : 'secondaryText'}
+          isTabular
+        >
+          {characterCount}/{maximumLength}
+        </Text>
+      </View>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.secondaryText}
+        selectionColor={colors.accent}
+        maxFontSizeMultiplier={2}
+        returnKeyType="done"
+        {...rest}
+        value={value}
+        onChangeText={changeText}
+        style={[
+          styles.input,
+          {
+            backgroundColor: colors.inset,
+            borderColor: errorMessage ? colors.accent : colors.border,
+            color: colors.text,
+          },
+          style,
+        ]}
+      />
+      {errorMessage ? (
+        <Text variant="secondary" color="accent" role="alert">
+          {errorMessage}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  header: { flexDirection: 'row', justifyContent: 'space-between' },
+  input: {
+    borderRadius: radius.button,
+    borderWidth: 1,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    minHeight: BUTTON_HEIGHT,
+    outlineWidth: 0,
+    padding: spacing.md,
+  },
+});

@@ -1,0 +1,78 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as baseTest, expect } from '@playwright/test';
+
+const VARIANTS = [
+  { name: '390-light', width: 390, height: 844, colorScheme: 'light' },
+  { name: '390-dark', width: 390, height: 844, colorScheme: 'dark' },
+  { name: '320-light', width: 320, height: 568, colorScheme: 'light' },
+  { name: '320-dark', width: 320, height: 568, colorScheme: 'dark' },
+];
+
+/** Playwright's `test`, which also fails on a page error or a request that leaves localhost. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const faults = [];
+    page.on('pageerror', (error) => faults.push(`Page error: ${error.stack}`));
+    await page.context().route(
+      (url) => url.protocol.startsWith('http') && url.hostname !== 'localhost',
+      (route) => {
+        faults.push(`External request: ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    await runTest(page);
+    expect(faults).toEqual([]);
+  },
+});
+
+export { expect };
+
+/** Opens `path` as a fresh install. `scenario` has the fields of `dev/fakes/scenario.ts`. */
+export async function openApp(page, path, scenario = {}) {
+  const query = new URLSearchParams({ seed: 'none', ...scenario });
+  await page.goto(`${path}${path.includes('?') ? '&' : '?'}${query}`, { timeout: 200_000 });
+  await page.getByRole('button').or(page.getByRole('tab')).first().waitFor({ timeout: 120_000 });
+}
+
+export function changeScenario(page, outcomes) {
+  return page.evaluate(
+    (changes) => void Object.assign(window.jotlensServices.environment.scenario, changes),
+    outcomes,
+  );
+}
+
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: typeof name === 'string' }).click();
+}
+
+async function applyVariant(page, { width, height, colorScheme }) {
+  await page.setViewportSize({ width, height });
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(async () => {
+    // Layout events, the resulting render and Skia's drawing each take a frame.
+    for (let frame = 0; frame < 8; frame++) await new Promise(requestAnimationFrame);
+    await Promise.allSettled([...document.images].map((image) => image.decode()));
+  });
+}
+
+async function expectNoSeriousViolation(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const seriousViolations = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
+  expect.soft(seriousViolations).toEqual([]);
+}
+
+/**
+ * Writes `build/screenshots/<variant>/<name>.png` for each size and theme, and checks the state
+ * with axe. The variable `SCREENSHOT_VARIANTS` can name a subset, such as `390-light,320-dark`.
+ */
+export async function captureScreen(page, name) {
+  const selection = process.env.SCREENSHOT_VARIANTS;
+  for (const variant of VARIANTS.filter((item) => !selection || selection.includes(item.name))) {
+    await applyVariant(page, variant);
+    await page.screenshot({ path: `build/screenshots/${variant.name}/${name}.png` });
+    if (variant.width === 390) await expectNoSeriousViolation(page);
+  }
+  await applyVariant(page, VARIANTS[0]);
+}
