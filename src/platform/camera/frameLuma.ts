@@ -8,7 +8,7 @@ import type { LumaImage } from '@/domain/still';
 import { getFirstPlane, getFrameRotation, rotateSize } from './frameLayout';
 
 /**
- * Returns the byte offsets of two evenly spaced samples for each of `outputLength` pixels, along
+ * Returns the byte offsets of four evenly spaced samples for each of `outputLength` pixels, along
  * a buffer axis of `sourceLength` pixels that are `stride` bytes apart.
  */
 function getSampleOffsets(
@@ -17,7 +17,7 @@ function getSampleOffsets(
   stride: number,
   isReversed: boolean,
 ): Int32Array {
-  const offsets = new Int32Array(outputLength * 2);
+  const offsets = new Int32Array(outputLength * 4);
   for (let index = 0; index < offsets.length; index++) {
     const position = Math.floor(((index + 0.5) * sourceLength) / offsets.length);
     offsets[index] = (isReversed ? sourceLength - 1 - position : position) * stride;
@@ -27,7 +27,7 @@ function getSampleOffsets(
 
 /**
  * Reduces the YUV `frame` to the viewfinder's portrait orientation, with a longer side of at most
- * `maximumSide`. Each pixel averages four samples, so the cost depends only on the output size.
+ * `maximumSide`. Each pixel averages 4 × 4 samples, so the cost depends only on the output size.
  */
 export function createLumaImage(frame: Frame, maximumSide: number): LumaImage {
   const { bytes, bytesPerRow } = getFirstPlane(frame);
@@ -42,14 +42,18 @@ export function createLumaImage(frame: Frame, maximumSide: number): LumaImage {
 
   const pixels = new Uint8Array(width * height);
   for (let y = 0; y < height; y++) {
-    const top = yOffsets[2 * y];
-    const bottom = yOffsets[2 * y + 1];
+    const row0 = yOffsets[4 * y];
+    const row1 = yOffsets[4 * y + 1];
+    const row2 = yOffsets[4 * y + 2];
+    const row3 = yOffsets[4 * y + 3];
     for (let x = 0; x < width; x++) {
-      const left = xOffsets[2 * x];
-      const right = xOffsets[2 * x + 1];
-      const sum =
-        bytes[top + left] + bytes[top + right] + bytes[bottom + left] + bytes[bottom + right];
-      pixels[y * width + x] = (sum + 2) >> 2;
+      let sum = 0;
+      for (let index = 4 * x; index < 4 * x + 4; index++) {
+        const column = xOffsets[index];
+        sum +=
+          bytes[row0 + column] + bytes[row1 + column] + bytes[row2 + column] + bytes[row3 + column];
+      }
+      pixels[y * width + x] = (sum + 8) >> 4;
     }
   }
   return { pixels, width, height };
