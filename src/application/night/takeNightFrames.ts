@@ -1,0 +1,109 @@
+import { rejectAfterTimeout, waitForMs } from '@/domain/async';
+import { createAppError } from '@/domain/errors';
+import type { Point } from '@/domain/geometry';
+import {
+  exceedsShakeThreshold,
+  getHoldingProgress,
+  MAX_NIGHT_FRAME_COUNT,
+  MAX_NIGHT_HOLD_MS,
+  MIN_NIGHT_FRAME_COUNT,
+  NIGHT_FRAME_INTERVAL_MS,
+  type NightProgress,
+} from '@/domain/night';
+import type { StillSource } from '@/domain/still';
+import { prepareFrame, type NightFrame } from '@/imaging/night/nightJobs';
+import type { CameraSession } from '@/services/Camera';
+import type { MotionSample } from '@/services/MotionSensor';
+import type { Services } from '@/services/Services';
+
+export interface HoldRequest {
+  session: CameraSession;
+  /** The user's own lock is in force, or the camera cannot lock. The lock is left as it is. */
+  skipsLock?: boolean;
+  /** Where exposure and focus are metered. The default is the centre. */
+  focusPoint?: Point;
+  /** Ends the hold early, as when the screen loses focus. The frames taken so far are saved. */
+  signal?: AbortSignal;
+  /** The user cancelled: nothing is saved. */
+  cancelSignal?: AbortSignal;
+  onProgress?: (progress: NightProgress) => void;
+}
+
+export interface NightBurst {
+  /** At least one, in capture order. The receiver disposes their images. */
+  frames: NightFrame[];
+  wasShaken: boolean;
+}
+
+const LOCK_TIMEOUT_MS = 1500;
+const FRAME_TIMEOUT_MS = 3000;
+const CENTER = { x: 0.5, y: 0.5 };
+
+/** A lock that fails or hangs does not prevent the photo: the merge rejects what differs. */
+async function waitForLockChange(change: Promise<void>): Promise<void> {
+  await Promise.allSettled([rejectAfterTimeout(change, LOCK_TIMEOUT_MS)]);
+}
+
+function disposeSource(source: StillSource): void {
+  if (source.type === 'frame') source.image.dispose();
+}
+
+async function captureFrameInTime(session: CameraSession): Promise<StillSource> {
+  const source = session.captureFrame();
+  try {
+    return await rejectAfterTimeout(source, FRAME_TIMEOUT_MS);
+  } catch (error) {
+    source.then(disposeSource, () => undefined);
+    throw error;
+  }
+}
+
+async function streamFrames(
+  request: HoldRequest,
+  onFrame: (source: StillSource) => void,
+): Promise<void> {
+  const startMs = performance.now();
+  const getElapsedMs = () => performance.now() - startMs;
+  for (let frameCount = 0; frameCount < MAX_NIGHT_FRAME_COUNT; frameCount++) {
+    if (frameCount >= MIN_NIGHT_FRAME_COUNT && getElapsedMs() >= MAX_NIGHT_HOLD_MS) return;
+    await waitForMs(frameCount * NIGHT_FRAME_INTERVAL_MS - getElapsedMs());
+    if (request.signal?.aborted || request.cancelSignal?.aborted) {
+      throw createAppError('cancelled', `The hold was aborted after ${frameCount} frames.`);
+    }
+    onFrame(await captureFrameInTime(request.session));
+    request.onProgress?.(getHoldingProgress(frameCount + 1));
+  }
+}
+
+/**
+ * Takes the frames with exposure and focus locked, and decodes each while the next is taken.
+ * @throws the cause when no usable frame was taken.
+ */
+export async function takeNightFrames(
+  services: Pick<Services, 'imageWorker' | 'motionSensor'>,
+  request: HoldRequest,
+): Promise<NightBurst> {
+  const { session, skipsLock, focusPoint = CENTER } = request;
+  request.onProgress?.(getHoldingProgress(0));
+  if (!skipsLock) await waitForLockChange(session.lockExposureAndFocus(focusPoint));
+
+  let firstSample: MotionSample | undefined;
+  let wasShaken = false;
+  const unsubscribe = services.motionSensor.subscribe((sample) => {
+    firstSample ??= sample;
+    wasShaken ||= exceedsShakeThreshold(sample, firstSample);
+  });
+
+  const errors: unknown[] = [];
+  const recordError = (error: unknown) => void errors.push(error);
+  const pendingFrames: Promise<NightFrame | undefined>[] = [];
+  await streamFrames(request, (source) => {
+    pendingFrames.push(services.imageWorker.run(prepareFrame, source).catch(recordError));
+  }).catch(recordError);
+  unsubscribe();
+  if (!skipsLock) await waitForLockChange(session.unlockExposureAndFocus());
+
+  const frames = (await Promise.all(pendingFrames)).filter((frame) => frame !== undefined);
+  if (frames.length === 0) throw errors[0];
+  return { frames, wasShaken };
+}
