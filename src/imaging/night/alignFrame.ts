@@ -20,6 +20,7 @@ import {
 import { fitCameraMotion } from './cameraMotion';
 import { readFlowSamples, selectTexturedTiles, type TexturedTile } from './flowSamples';
 import { getGridSize } from './grid';
+import { copyToRasterImage } from './rasterImage';
 
 /** Motion is measured at half the frame size or this side, whichever is less, and in its pixels. */
 const ANALYSIS_SIDE = 512;
@@ -161,6 +162,6 @@ export function alignFrame(context: ImagingContext, input: AlignmentInput): Alig
       ],
       uniforms: [CELL_SIDE, frame.width(), frame.height()].concat(cameraUniforms),
     });
-    return { image: track(warped).makeNonTextureImage(), flow };
+    return { image: copyToRasterImage(track(warped)), flow };
   });
 }

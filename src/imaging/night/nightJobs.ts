@@ -20,6 +20,7 @@ import {
 import { denoiseMerge } from './denoiseMerge';
 import { developImage, type Tones } from './developImage';
 import { mergeAlignedFrames } from './mergeAlignedFrames';
+import { copyToRasterImage } from './rasterImage';
 
 /** `image` is a raster image of at most `NIGHT_MAX_SIDE`. */
 export interface NightFrame extends DecodedStill {
@@ -47,7 +48,7 @@ export function prepareFrame(context: ImagingContext, source: StillSource): Nigh
     return {
       sharpness: measureSharpness(context, image),
       colorProfile: decoded.colorProfile,
-      image: image.makeNonTextureImage(),
+      image: copyToRasterImage(image),
     };
   });
 }
@@ -77,7 +78,7 @@ export function mergeFrames(context: ImagingContext, input: MergeInput): SkImage
     const layers = denoiseMerge(context, merge, track);
     return input.tones
       .map((tones) => track(developImage(context, layers, tones)))
-      .map((image) => image.makeNonTextureImage());
+      .map((image) => copyToRasterImage(image));
   });
 }
 
