@@ -1,0 +1,49 @@
+import type { Transaction } from '@/data/database';
+import {
+  markScanDeleted,
+  unlinkAllScans,
+  unlinkMarkedScans,
+  unlinkScan,
+} from '@/data/scanRepository';
+
+import type { AppContext } from '../appContext';
+
+/** Runs `body` in a transaction on the scans, then removes the journalled paths that it returns. */
+export async function writeScans(
+  context: AppContext,
+  body: (transaction: Transaction) => Promise<string[]>,
+): Promise<void> {
+  const paths = await context.database.write(['scans', 'scanPages'], body);
+  await context.mediaStore.removeUnreferencedFiles(paths);
+}
+
+export function deleteScan(context: AppContext, id: string): Promise<void> {
+  return writeScans(context, (transaction) => unlinkScan(transaction, id));
+}
+
+export function deleteAllScans(context: AppContext): Promise<void> {
+  return writeScans(context, unlinkAllScans);
+}
+
+/** Removes the scans whose undo period an earlier launch did not see to its end. */
+export function purgeDeletedScans(context: AppContext): Promise<void> {
+  return writeScans(context, (transaction) => unlinkMarkedScans(transaction));
+}
+
+export interface PendingDeletion {
+  /** Resolves to false if the scan was removed for good in the meantime. */
+  undo(): Promise<boolean>;
+  /** Removes the scan for good, unless it was restored. */
+  commit(): Promise<void>;
+}
+
+/** Hides the scan at once. If the process ends before `undo`, the next launch removes it. */
+export async function beginScanDeletion(context: AppContext, id: string): Promise<PendingDeletion> {
+  const setDeleted = (isDeleted: boolean) =>
+    context.database.write(['scans'], (transaction) => markScanDeleted(transaction, id, isDeleted));
+  await setDeleted(true);
+  return {
+    undo: () => setDeleted(false),
+    commit: () => writeScans(context, (transaction) => unlinkMarkedScans(transaction, id)),
+  };
+}

@@ -1,0 +1,5 @@
+import type { ScannerTabProps } from '../scannerTab';
+
+export function DocumentScanner(_props: ScannerTabProps) {
+  return null;
+}
