@@ -3,6 +3,7 @@ import { listUnreferencedFiles } from '@/data/unreferencedFileRepository';
 import type { AppContext } from './appContext';
 import { recoverCaptures } from './capture/recoverCaptures';
 import { recoverLibraryCopies } from './library/syncPhotoLibrary';
+import { purgeDeletedScans } from './scans/deleteScans';
 
 async function removeOrphanFiles(context: AppContext): Promise<void> {
   await context.mediaStore.removeUnreferencedFiles(await listUnreferencedFiles(context.database));
@@ -18,6 +19,7 @@ export async function recoverAfterLaunch(context: AppContext): Promise<void> {
     recoverCaptures(context),
     removeOrphanFiles(context),
     recoverLibraryCopies(context),
+    purgeDeletedScans(context),
     context.mediaStore.removeStaleTemporaryFiles(),
   ]);
 }
