@@ -3,10 +3,12 @@ import { Asset } from 'expo-asset';
 import type { TfliteModel } from 'react-native-fast-tflite';
 import { NitroModules } from 'react-native-nitro-modules';
 
+import { createTaskQueue } from '@/domain/async';
 import type { PersonSegmenter } from '@/services/PersonSegmenter';
 
 let modelPromise: Promise<TfliteModel> | null = null;
-let previousRun: Promise<unknown> = Promise.resolve();
+/** The interpreter has one input tensor and no lock, so runs must not overlap. */
+const runQueue = createTaskQueue();
 
 function hasNativeRuntime(): boolean {
   return NitroModules.hasHybridObject('TfliteModule');
@@ -38,11 +40,5 @@ async function runModel(rgb: Float32Array): Promise<Float32Array> {
 
 export const personSegmenter: PersonSegmenter = {
   isAvailable: async () => hasNativeRuntime(),
-
-  segment(rgb) {
-    // The interpreter has one input tensor and no lock, so runs must not overlap.
-    const run = previousRun.then(() => runModel(rgb));
-    previousRun = run.catch(() => undefined);
-    return run;
-  },
+  segment: (rgb) => runQueue.enqueue(() => runModel(rgb)),
 };

@@ -1,0 +1,164 @@
+'worklet';
+
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+
+import { limitSize, type Rect } from '@/domain/geometry';
+import type { ImagingContext } from '@/domain/imagingContext';
+
+import type { Track } from '../disposal';
+import { createRgbaImage, getImageSize, resizeImage } from '../images';
+import { drawPass, renderPass } from '../shaderPass';
+import { getSpiralTaps, unrollTaps } from './discSampling';
+import { GRID_SIZE } from './fuseViews';
+import { cropImage, getPixelRegion } from './regions';
+import type { PersonMask } from './personMask';
+
+/** The longer side of the image in which the mask is fitted to the photo's edges. */
+const GUIDE_SIDE = 384;
+/** One joint bilateral pass for each radius, in pixels of the guide. */
+const FILTER_RADII = [7, 5, 3];
+
+const JOINT_BILATERAL_SHADER = `
+uniform shader mask;
+uniform shader guide;
+uniform float radius;
+const float COLOR_SCALE = 0.08;
+
+float2 weighNeighbor(float2 neighbor, float3 color) {
+  float3 difference = guide.eval(neighbor).rgb - color;
+  float similarity = 1 / (1 + dot(difference, difference) / (COLOR_SCALE * COLOR_SCALE));
+  return similarity * similarity * float2(mask.eval(neighbor).r, 1);
+}
+
+half4 main(float2 position) {
+  float3 color = guide.eval(position).rgb;
+  float2 sum = 0.1 * float2(mask.eval(position).r, 1);
+  ${unrollTaps(getSpiralTaps(12), 'sum += weighNeighbor(position + TAP * radius, color);')}
+  return half4(half3(sum.x / sum.y), 1);
+}`;
+
+/** Keeps the pixels that clearly lie on one side of the outline: 1 is the person's. */
+const ONE_SIDE_SHADER = `
+uniform shader mask;
+uniform shader guide;
+uniform float side;
+
+half4 main(float2 position) {
+  return guide.eval(position) * half(1 - smoothstep(0.05, 0.3, abs(mask.eval(position).r - side)));
+}`;
+
+/** Spreads the opaque colours into nearby transparent pixels. Alpha is 0 beyond `RADIUS`. */
+const SPREAD_SHADER = `
+uniform shader colors;
+const float RADIUS = 4.5;
+
+half4 main(float2 position) {
+  float4 sum = float4(0);
+  ${unrollTaps(getSpiralTaps(16), 'sum += colors.eval(position + TAP * RADIUS);')}
+  return half4(sum / max(sum.a, 1.5));
+}`;
+
+/**
+ * Outputs the person alone, premultiplied. Near the outline, alpha is the position of the pixel's
+ * colour between the local background and person colours, which resolves detail finer than the
+ * mask. The background's share is then removed from the colour, so that it leaves no fringe.
+ */
+const PERSON_SHADER = `
+uniform shader photo;
+uniform shader mask;
+uniform shader personColors;
+uniform shader backgroundColors;
+uniform float2 origin;
+uniform float2 maskScale;
+
+half4 main(float2 position) {
+  float3 color = photo.eval(position + origin).rgb;
+  float4 nearPerson = personColors.eval(position * maskScale);
+  float4 nearBackground = backgroundColors.eval(position * maskScale);
+  float probability = mask.eval(position * maskScale).r;
+  float alpha = smoothstep(0.3, 0.7, probability);
+
+  float3 background = nearBackground.rgb / max(nearBackground.a, 0.004);
+  float3 person = nearPerson.rgb / max(nearPerson.a, 0.004);
+  float3 axis = person - background;
+  float contrast = max(length(axis), 0.004);
+  float share = saturate(dot(color - background, axis) / (contrast * contrast));
+  float3 residual = color - mix(background, person, share);
+  float proximity = smoothstep(0.3, 1, min(nearPerson.a, nearBackground.a));
+  float confidence = proximity * smoothstep(0.08, 0.25, contrast) *
+      (1 - smoothstep(0.15, 0.5, length(residual) / contrast));
+  // The mask bounds the estimate, so that similar colours nearby do not become specks or holes.
+  float estimate = clamp((share - 0.1) / 0.8, smoothstep(0.7, 0.95, probability),
+      smoothstep(0.03, 0.3, probability));
+  alpha = mix(alpha, estimate, confidence);
+
+  float3 unmixed = saturate(person + alpha * (color - mix(background, person, alpha)));
+  return half4(mix(color, unmixed, confidence) * alpha, alpha);
+}`;
+
+/** The refined mask and the colours on both sides of its outline. The images cover `region`. */
+export interface Matte {
+  /** In pixels of the photo. */
+  region: Rect;
+  mask: SkImage;
+  personColors: SkImage;
+  backgroundColors: SkImage;
+}
+
+/** Fits `personMask` to the edges of `photo`. The images of the result belong to `track`. */
+export function createMatte(
+  context: ImagingContext,
+  photo: SkImage,
+  personMask: PersonMask,
+  track: Track,
+): Matte {
+  const region = getPixelRegion(personMask.region, getImageSize(photo));
+  const size = limitSize(region, GUIDE_SIDE);
+  const guide = track(cropImage(context, photo, region, size));
+  const filterMask = (mask: SkImage, source: string, uniform: number) =>
+    track(
+      renderPass(context, {
+        source,
+        size,
+        inputs: [
+          [mask, 'nearest'],
+          [guide, 'nearest'],
+        ],
+        uniforms: [uniform],
+      }),
+    );
+
+  const mask = FILTER_RADII.reduce(
+    (previous, radius) => filterMask(previous, JOINT_BILATERAL_SHADER, radius),
+    track(resizeImage(context, track(createRgbaImage(personMask.pixels, GRID_SIZE)), size)),
+  );
+  const spreadColors = (side: number) =>
+    track(
+      renderPass(context, {
+        source: SPREAD_SHADER,
+        size,
+        inputs: [[filterMask(mask, ONE_SIDE_SHADER, side), 'nearest']],
+        uniforms: [],
+      }),
+    );
+  return { region, mask, personColors: spreadColors(1), backgroundColors: spreadColors(0) };
+}
+
+/** Draws the person of `photo` at full resolution, without the background. */
+export function drawPerson(canvas: SkCanvas, photo: SkImage, matte: Matte): void {
+  const { region, mask } = matte;
+  canvas.save();
+  canvas.translate(region.x, region.y);
+  drawPass(canvas, {
+    source: PERSON_SHADER,
+    size: region,
+    inputs: [
+      [photo, 'nearest'],
+      [mask, 'linear'],
+      [matte.personColors, 'linear'],
+      [matte.backgroundColors, 'linear'],
+    ],
+    uniforms: [region.x, region.y, mask.width() / region.width, mask.height() / region.height],
+  });
+  canvas.restore();
+}

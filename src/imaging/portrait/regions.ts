@@ -1,0 +1,46 @@
+'worklet';
+
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { Rect, Size } from '@/domain/geometry';
+import type { ImagingContext } from '@/domain/imagingContext';
+
+import { runWithDisposal } from '../disposal';
+import { renderImage, resizeImage } from '../images';
+
+export function scaleRect(rect: Rect, scaleX: number, scaleY: number): Rect {
+  return {
+    x: rect.x * scaleX,
+    y: rect.y * scaleY,
+    width: rect.width * scaleX,
+    height: rect.height * scaleY,
+  };
+}
+
+/** Converts the normalized `region` to the nearest whole pixels of `size`. */
+export function getPixelRegion(region: Rect, size: Size): Rect {
+  const scaled = scaleRect(region, size.width, size.height);
+  const x = Math.round(scaled.x);
+  const y = Math.round(scaled.y);
+  return {
+    x,
+    y,
+    width: Math.round(scaled.x + scaled.width) - x,
+    height: Math.round(scaled.y + scaled.height) - y,
+  };
+}
+
+/** Returns the whole-pixel `region` of `image` at `size`. The caller disposes the result. */
+export function cropImage(
+  context: ImagingContext,
+  image: SkImage,
+  region: Rect,
+  size: Size,
+): SkImage {
+  return runWithDisposal((track) => {
+    const crop = track(
+      renderImage(context, region, (canvas) => canvas.drawImage(image, -region.x, -region.y)),
+    );
+    return resizeImage(context, crop, size);
+  });
+}
