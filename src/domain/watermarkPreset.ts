@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countCharacters } from './text';
+import { collapseWhitespace, countCharacters, truncateText } from './text';
 
 export const MAX_PRESET_NAME_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 120;
@@ -39,3 +39,22 @@ export type WatermarkPreset = z.infer<typeof watermarkPresetSchema>;
 export type TimeFormat = WatermarkPreset['timeFormat'];
 export type WatermarkLayout = WatermarkPreset['layout'];
 export type WatermarkPosition = WatermarkPreset['position'];
+
+/** Returns `name`, with a number appended if one of `presets` has it already. */
+export function createUniqueName(name: string, presets: WatermarkPreset[]): string {
+  let candidate = name;
+  for (let number = 2; presets.some((preset) => preset.name === candidate); number++) {
+    const suffix = ` ${number}`;
+    candidate = truncateText(name, MAX_PRESET_NAME_LENGTH - suffix.length) + suffix;
+  }
+  return candidate;
+}
+
+/** Returns the message for the user about each field that keeps `preset` from being saved. */
+export function validatePreset(preset: WatermarkPreset): { name?: string; content?: string } {
+  const hasContent = preset.showTime || preset.showPlace || collapseWhitespace(preset.customText);
+  return {
+    name: collapseWhitespace(preset.name) ? undefined : 'Give the preset a name.',
+    content: hasContent ? undefined : 'Turn on the time or the place, or write a note.',
+  };
+}
