@@ -9,15 +9,16 @@ import { runWithDisposal, type Track } from '../disposal';
 import { createRgbaImage, getImageSize, readRgbaPixels, resizeImage } from '../images';
 import { renderPass, type ShaderPass } from '../shaderPass';
 import {
+  CELL_FLOW_SHADER,
   FLOW_ZERO_CODE,
   GRADIENT_SHADER,
-  LOCAL_FLOW_SHADER,
   REFINE_SHADER,
   SEARCH_SHADER,
   TEXTURE_SHADER,
   WARP_SHADER,
 } from './alignmentShaders';
 import { fitCameraMotion } from './cameraMotion';
+import { computeExposureGain } from './exposureGain';
 import { readFlowSamples, selectTexturedTiles, type TexturedTile } from './flowSamples';
 import { getGridSize } from './grid';
 import { copyToRasterImage } from './rasterImage';
@@ -33,6 +34,7 @@ const LEVELS = [
   { scale: 8, tileSide: 4 },
 ];
 const COARSEST_INDEX = LEVELS.length - 1;
+const EXPOSURE_LEVEL_INDEX = 2;
 
 /** The side of the area that shares one local flow, in analysis pixels. */
 const CELL_SIDE = 4;
@@ -140,27 +142,43 @@ export function alignFrame(context: ImagingContext, input: AlignmentInput): Alig
     const tileFlow = track(estimateTileFlow(context, reference, pyramid, priorFlow));
 
     const flow = readRgbaPixels(tileFlow);
-    const motion = fitCameraMotion(readFlowSamples(flow, grid, reference.texturedTiles));
-    const cameraUniforms = motion.concat(pyramid[0].width(), pyramid[0].height());
-
-    const localFlow = renderPass(context, {
-      source: LOCAL_FLOW_SHADER,
+    const samples = readFlowSamples(flow, grid, reference.texturedTiles);
+    const analysisSize = getImageSize(pyramid[0]);
+    const cellFlow = renderPass(context, {
+      source: CELL_FLOW_SHADER,
       size: getGridSize(pyramid[0], CELL_SIDE),
       inputs: [
         [reference.pyramid[0], 'linear'],
         [pyramid[0], 'linear'],
         [tileFlow, 'nearest'],
       ],
-      uniforms: [CELL_SIDE, LEVELS[0].tileSide].concat(cameraUniforms),
+      uniforms: [CELL_SIDE, LEVELS[0].tileSide].concat(fitCameraMotion(samples), [
+        analysisSize.width,
+        analysisSize.height,
+      ]),
     });
+    track(cellFlow);
+
+    const exposureGain = computeExposureGain(
+      {
+        reference: readRgbaPixels(reference.pyramid[EXPOSURE_LEVEL_INDEX]),
+        frame: readRgbaPixels(pyramid[EXPOSURE_LEVEL_INDEX]),
+        size: getImageSize(pyramid[EXPOSURE_LEVEL_INDEX]),
+        flowScale: LEVELS[EXPOSURE_LEVEL_INDEX].scale,
+      },
+      samples,
+    );
+    const frameSize = [frame.width(), frame.height()];
+    const flowScale = [frame.width() / analysisSize.width, frame.height() / analysisSize.height];
+    const cellsPerPixel = flowScale.map((scale) => 1 / (scale * CELL_SIDE));
     const warped = renderPass(context, {
       source: WARP_SHADER,
       size: getImageSize(frame),
       inputs: [
         [frame, 'cubic'],
-        [track(localFlow), 'nearest'],
+        [cellFlow, 'nearest'],
       ],
-      uniforms: [CELL_SIDE, frame.width(), frame.height()].concat(cameraUniforms),
+      uniforms: frameSize.concat(flowScale, cellsPerPixel, exposureGain, 1),
     });
     return { image: copyToRasterImage(track(warped)), flow };
   });

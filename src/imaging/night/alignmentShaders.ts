@@ -14,14 +14,16 @@ half4 encodeFlow(float2 flow) {
 
 float2 decodeFlow(half4 color) {
   float3 bytes = floor(float3(color.rgb) * 255.0 + 0.5);
-  float lowX = floor(bytes.b / 16.0);
-  float2 code = bytes.rg * 16.0 + float2(lowX, bytes.b - lowX * 16.0);
-  return (code - ${FLOW_ZERO_CODE}.0) / ${FLOW_STEPS_PER_PIXEL}.0;
+  float2 low = float2(floor(bytes.b / 16.0), mod(bytes.b, 16.0));
+  return (bytes.rg * 16.0 + low - ${FLOW_ZERO_CODE}.0) / ${FLOW_STEPS_PER_PIXEL}.0;
 }`;
 
 const MATCH_OFFSETS = getWindowOffsets([-2.25, -0.75, 0.75, 2.25]);
 
-/** `getCost` compares the frame with the 6 × 6 reference patch that `loadPatch` has read. */
+/**
+ * `getCost` compares the frame with the 6 × 6 reference patch that `loadPatch` has read. It
+ * discounts the mean difference, which a change of lighting also causes.
+ */
 const MATCH_COST = `
 float3 referencePatch[${MATCH_OFFSETS.length}];
 
@@ -31,14 +33,16 @@ void loadPatch(float2 center) {
 
 float getCost(float2 center) {
   float3 cost = float3(1e-4);
+  float3 sum = float3(0.0);
   float3 difference;
   ${unroll(
     MATCH_OFFSETS,
     (offset, index) => `
     difference = frame.eval(center + ${offset}).rgb - referencePatch[${index}];
+    sum += difference;
     cost += difference * difference;`,
   )}
-  return cost.r + cost.g + cost.b;
+  return cost.r + cost.g + cost.b - 0.9 * dot(sum, sum) / ${MATCH_OFFSETS.length}.0;
 }`;
 
 /** Mirrors `getCameraFlow` in cameraMotion.ts. */
@@ -127,16 +131,21 @@ ${MATCH_COST}
 float2 getStep(float2 center, float2 flow) {
   float3 tensor = float3(4e-4, 4e-4, 0.0);
   float2 mismatch = float2(0.0);
+  float3 sum = float3(0.0);
   float3 texel;
   for (float y = -3.5; y < 4.0; y++) {
     ${unroll(
       [-3.5, -2.5, -1.5, -0.5, 0.5, 1.5, 2.5, 3.5],
       (x) => `
       texel = gradients.eval(center + float2(${x}, y)).rgb - float3(128.0 / 255.0, 128.0 / 255.0, 0);
+      texel.z -= dot(frame.eval(center + flow + float2(${x}, y)).rgb, half3(1.0 / 3.0));
+      sum += texel;
       tensor += texel.xyx * texel.xyy;
-      mismatch += texel.xy * (texel.z - dot(frame.eval(center + flow + float2(${x}, y)).rgb, half3(1.0 / 3.0)));`,
+      mismatch += texel.xy * texel.z;`,
     )}
   }
+  tensor -= sum.xyx * sum.xyy / 64.0;
+  mismatch -= sum.xy * sum.z / 64.0;
   float determinant = tensor.x * tensor.y - tensor.z * tensor.z;
   return clamp(2.0 * (tensor.yx * mismatch - tensor.z * mismatch.yx) / determinant, -1.0, 1.0);
 }
@@ -162,10 +171,10 @@ half4 main(float2 tile) {
 }`;
 
 /**
- * Writes each cell's flow relative to the camera motion. It is zero unless one of the four nearest
- * tiles matches clearly better, so noise alone never deforms a frame.
+ * Writes each cell's flow. It is the camera's unless one of the four nearest tiles matches clearly
+ * better, so noise alone does not deform a frame.
  */
-export const LOCAL_FLOW_SHADER = `
+export const CELL_FLOW_SHADER = `
 uniform shader reference;
 uniform shader frame;
 uniform shader tileFlow;
@@ -193,23 +202,21 @@ half4 main(float2 cell) {
       }
     }
   }
-  return encodeFlow(best);
+  return encodeFlow(cameraFlow + best);
 }`;
 
 /** Resamples the frame into the reference's coordinates. It is transparent where it has no data. */
 export const WARP_SHADER = `
 uniform shader frame;
-uniform shader localFlow;
-uniform float cellSide;
+uniform shader cellFlow;
 uniform float2 frameSize;
-${CAMERA_FLOW}
+uniform float2 flowScale;
+uniform float2 cellsPerPixel;
+uniform half4 exposureGain;
 ${FLOW_CODEC}
 
 half4 main(float2 position) {
-  float2 scale = frameSize / analysisSize;
-  float2 analysisPosition = position / scale;
-  float2 flow =
-    getCameraFlow(analysisPosition) + decodeFlow(localFlow.eval(analysisPosition / cellSide));
-  float2 source = position + flow * scale;
-  return source == clamp(source, float2(0.0), frameSize) ? frame.eval(source).rgb1 : half4(0.0);
+  float2 source = position + decodeFlow(cellFlow.eval(position * cellsPerPixel)) * flowScale;
+  half coverage = half(source == clamp(source, float2(0.0), frameSize));
+  return saturate(frame.eval(source) * exposureGain) * coverage;
 }`;

@@ -31,8 +31,15 @@ export interface DenoisedLayers {
   noiseProfile: SkImage;
 }
 
-/** The shrinkage threshold at full, half and quarter size, relative to the measured noise. */
-const STRENGTHS = [1.8, 0.9, 0.7];
+/**
+ * For full, half and quarter size: the shrinkage threshold relative to the measured noise, and the
+ * most luma noise that is plausible, relative to that at full size.
+ */
+const LEVELS = [
+  { strength: 1.6, maxLumaNoiseRatio: 1 },
+  { strength: 0.8, maxLumaNoiseRatio: 0.7 },
+  { strength: 0.7, maxLumaNoiseRatio: 0.4 },
+];
 
 /** Denoises from coarse to fine, since a camera's noise has blotches larger than one DCT block. */
 export function denoiseMerge(context: ImagingContext, merge: Merge, track: Track): DenoisedLayers {
@@ -68,9 +75,10 @@ export function denoiseMerge(context: ImagingContext, merge: Merge, track: Track
           [merge.noiseProfile, 'linear'],
           [merge.noiseFraction, 'linear'],
         ],
-        uniforms: STRENGTHS.map((_, index) => Number(index === level)).concat(
+        uniforms: LEVELS.map((_, index) => Number(index === level)).concat(
           2 ** level / BLOCK_SIDE,
-          STRENGTHS[level],
+          LEVELS[level].strength,
+          LEVELS[level].maxLumaNoiseRatio,
         ),
       }),
     );

@@ -7,10 +7,19 @@ const float3 LUMA_WEIGHTS = float3(0.299, 0.587, 0.114);
 const float3x3 TO_YCC = float3x3(0.299, -0.168736, 0.5, 0.587, -0.331264, -0.418688, 0.114, 0.5, -0.081312);
 const float3x3 TO_RGB = float3x3(1.0, 1.0, 1.0, 0.0, -0.344136, 1.772, 1.402, -0.714136, 0.0);`;
 
-const WINDOW_OFFSETS = getWindowOffsets([-2, -1, 0, 1, 2]);
+/** The centres of four 3 × 3 blocks that contain the pixel. All nine would add under 0.1 dB. */
+const BLOCK_CENTERS = [
+  [0, -1],
+  [-1, 0],
+  [1, 0],
+  [0, 1],
+];
 
-/** The top left corners, in the 5 × 5 window, of the nine 3 × 3 blocks that contain its centre. */
-const BLOCK_CORNERS = [0, 1, 2].flatMap((row) => [0, 1, 2].map((column) => ({ row, column })));
+const BLOCKS = BLOCK_CENTERS.map(([x, y]) => ({
+  offsets: getWindowOffsets([x - 1, x, x + 1], [y - 1, y, y + 1]),
+  basisArguments: `BASIS${1 - x}, BASIS${1 - y}`,
+}));
+const TAP_OFFSETS = [...new Set(BLOCKS.flatMap((block) => block.offsets))];
 
 /**
  * `shrinkBlock` attenuates the DCT coefficients of a block that are small against the noise, and
@@ -22,6 +31,7 @@ uniform shader noiseFraction;
 uniform float3 scaleSelector;
 uniform float blocksPerPixel;
 uniform float strength;
+uniform float maxLumaNoiseRatio;
 ${NOISE_LOOKUP}
 
 const float3 BASIS0 = float3(0.57735, 0.707107, 0.408248);
@@ -31,9 +41,15 @@ const float3x3 DCT = float3x3(BASIS0, BASIS1, BASIS2);
 const float3x3 INVERSE_DCT = float3x3(
   BASIS0.x, BASIS1.x, BASIS2.x, BASIS0.y, BASIS1.y, BASIS2.y, BASIS0.z, BASIS1.z, BASIS2.z);
 
-float3x3 getThresholds(float2 position, float3 color) {
-  float noise = strength * dot(getNoise(color), scaleSelector);
-  noise *= noiseFraction.eval(position * blocksPerPixel).r;
+// Returns the noise of luma and of chroma. In a camera, the coarse noise is mostly chroma.
+float2 getRemainingNoise(float2 position) {
+  float3 noise = getNoise(image.eval(position).rgb);
+  float levelNoise = dot(noise, scaleSelector);
+  float fraction = noiseFraction.eval(position * blocksPerPixel).r;
+  return strength * fraction * float2(min(levelNoise, maxLumaNoiseRatio * noise.x), levelNoise);
+}
+
+float3x3 getThresholds(float noise) {
   noise *= noise;
   float3 threshold = float3(noise * noise + 1e-20);
   return float3x3(float3(1e-20, threshold.yz), threshold, threshold);
@@ -46,15 +62,13 @@ float shrinkBlock(float3x3 block, float3x3 thresholds, float3 basisX, float3 bas
   return dot(basisX, (matrixCompMult(coefficients, energy) / (energy + thresholds)) * basisY);
 }`;
 
-/** Returns the SkSL mean of `shrinkBlock` over the nine blocks of the variables `tap0` to `tap24`. */
-function createShrinkExpression(swizzle: string): string {
-  const terms = BLOCK_CORNERS.map(({ row, column }) => {
-    const taps = BLOCK_CORNERS.map(
-      (offset) => `tap${(row + offset.row) * 5 + column + offset.column}${swizzle}`,
-    );
-    return `shrinkBlock(float3x3(${taps.join()}), thresholds, BASIS${2 - column}, BASIS${2 - row})`;
+/** Returns the SkSL mean of `shrinkBlock` over the blocks of the variables `tap0`, `tap1`, …. */
+function createShrinkExpression(swizzle: string, thresholds: string): string {
+  const terms = BLOCKS.map(({ offsets, basisArguments }) => {
+    const taps = offsets.map((offset) => `tap${TAP_OFFSETS.indexOf(offset)}${swizzle}`);
+    return `shrinkBlock(float3x3(${taps.join()}), ${thresholds}, ${basisArguments})`;
   });
-  return `(${terms.join(' + ')}) / 9.0`;
+  return `(${terms.join(' + ')}) / ${terms.length}.0`;
 }
 
 export const HALVE_SHADER = `
@@ -81,9 +95,14 @@ ${DCT_SHRINKAGE}
 ${COLOR_CONVERSION}
 
 half4 main(float2 position) {
-  ${unroll(WINDOW_OFFSETS, (offset, index) => `float3 tap${index} = TO_YCC * image.eval(position + ${offset}).rgb;`)}
-  float3x3 thresholds = getThresholds(position, image.eval(position).rgb);
-  float3 color = float3(${['.x', '.y', '.z'].map(createShrinkExpression).join()});
+  ${unroll(TAP_OFFSETS, (offset, index) => `float3 tap${index} = TO_YCC * image.eval(position + ${offset}).rgb;`)}
+  float2 noise = getRemainingNoise(position);
+  float3x3 lumaThresholds = getThresholds(noise.x);
+  float3x3 chromaThresholds = getThresholds(noise.y);
+  float3 color = float3(
+    ${createShrinkExpression('.x', 'lumaThresholds')},
+    ${createShrinkExpression('.y', 'chromaThresholds')},
+    ${createShrinkExpression('.z', 'chromaThresholds')});
   return half4(saturate(TO_RGB * color), 1.0);
 }`;
 
@@ -94,9 +113,9 @@ ${DCT_SHRINKAGE}
 ${COLOR_CONVERSION}
 
 half4 main(float2 position) {
-  ${unroll(WINDOW_OFFSETS, (offset, index) => `float tap${index} = dot(LUMA_WEIGHTS, image.eval(position + ${offset}).rgb);`)}
-  float3x3 thresholds = getThresholds(position, image.eval(position).rgb);
-  float level = 255.0 * saturate(${createShrinkExpression('')});
+  ${unroll(TAP_OFFSETS, (offset, index) => `float tap${index} = dot(LUMA_WEIGHTS, image.eval(position + ${offset}).rgb);`)}
+  float3x3 thresholds = getThresholds(getRemainingNoise(position).x);
+  float level = 255.0 * saturate(${createShrinkExpression('', 'thresholds')});
   return half4(floor(level) / 255.0, fract(level), 0.0, 1.0);
 }`;
 

@@ -7,6 +7,7 @@ import type { ImagingContext } from '@/domain/imagingContext';
 
 import { runWithDisposal, type Track } from '../disposal';
 import { createRgbaImage, getImageSize, readRgbaPixels, renderImage } from '../images';
+import { computeFrameWeights } from './frameWeights';
 import { getGridSize } from './grid';
 import {
   BLOCK_SIDE,
@@ -27,8 +28,20 @@ export interface Merge {
   noiseFraction: SkImage;
 }
 
-const NOISE_GRID_SIDE = 64;
-const SELF_DIFFERENCE_SHIFT = BLOCK_SIDE;
+const SAMPLE_GRID_SIDE = 64;
+const NO_SHIFT = [0, 0];
+
+/** Wider than the blotches of a camera's noise. */
+const NOISE_SHIFT = [BLOCK_SIDE, BLOCK_SIDE];
+
+/** Narrow, so that the difference depends on the finest detail. */
+const EDGE_SHIFT = [2, 1];
+
+/** The blocks at which a pass samples the frames. `stride` is in pixels. */
+interface BlockGrid {
+  size: Size;
+  stride: number[];
+}
 
 /** Draws passes of one size below each other. */
 function renderStack(context: ImagingContext, passes: ShaderPass[]): SkImage {
@@ -41,35 +54,51 @@ function renderStack(context: ImagingContext, passes: ShaderPass[]): SkImage {
   });
 }
 
+function readStack(context: ImagingContext, passes: ShaderPass[]): Uint8Array {
+  return runWithDisposal((track) => readRgbaPixels(track(renderStack(context, passes))));
+}
+
+function getSampleGrid(image: SkImage): BlockGrid {
+  const size = limitSize(getGridSize(image, BLOCK_SIDE), SAMPLE_GRID_SIDE);
+  return { size, stride: [image.width() / size.width, image.height() / size.height] };
+}
+
 function createDifferencePass(
-  reference: SkImage,
-  frame: SkImage,
-  size: Size,
-  stride: number[],
+  grid: BlockGrid,
+  first: SkImage,
+  second: SkImage,
+  shift: number[],
 ): ShaderPass {
   return {
     source: DIFFERENCE_SHADER,
-    size,
+    size: grid.size,
     inputs: [
-      [reference, 'linear'],
-      [frame, 'linear'],
+      [first, 'linear'],
+      [second, 'linear'],
     ],
-    uniforms: stride.concat(frame === reference ? SELF_DIFFERENCE_SHIFT : 0),
+    uniforms: grid.stride.concat(shift),
   };
 }
 
 function estimateNoise(context: ImagingContext, reference: SkImage, frames: SkImage[]): SkImage {
-  const size = limitSize(getGridSize(reference, BLOCK_SIDE), NOISE_GRID_SIDE);
-  const stride = [reference.width() / size.width, reference.height() / size.height];
-  const passes: ShaderPass[] = [
+  const grid = getSampleGrid(reference);
+  const { size, stride } = grid;
+  const samples = readStack(context, [
     { source: BRIGHTNESS_SHADER, size, inputs: [[reference, 'linear']], uniforms: stride },
-  ];
-  for (const frame of [reference].concat(frames)) {
-    passes.push(createDifferencePass(reference, frame, size, stride));
-  }
-  const samples = runWithDisposal((track) => readRgbaPixels(track(renderStack(context, passes))));
+    createDifferencePass(grid, reference, reference, NOISE_SHIFT),
+    ...frames.map((frame) => createDifferencePass(grid, reference, frame, NO_SHIFT)),
+  ]);
   const profile = computeNoiseProfile(samples, size.width * size.height);
   return createRgbaImage(profile, { width: BIN_COUNT, height: 1 });
+}
+
+function weighFrames(context: ImagingContext, reference: SkImage, frames: SkImage[]): number[] {
+  const grid = getSampleGrid(reference);
+  const samples = readStack(
+    context,
+    [reference, ...frames].map((frame) => createDifferencePass(grid, frame, frame, EDGE_SHIFT)),
+  );
+  return computeFrameWeights(samples, grid.size.width * grid.size.height);
 }
 
 function renderWeights(
@@ -78,19 +107,20 @@ function renderWeights(
   frames: SkImage[],
   noiseProfile: SkImage,
 ): SkImage {
-  const size = getGridSize(reference, BLOCK_SIDE);
+  const grid = { size: getGridSize(reference, BLOCK_SIDE), stride: [BLOCK_SIDE, BLOCK_SIDE] };
+  const frameWeights = weighFrames(context, reference, frames);
   return runWithDisposal((track) => {
-    const passes = frames.map((frame): ShaderPass => {
-      const differencePass = createDifferencePass(reference, frame, size, [BLOCK_SIDE, BLOCK_SIDE]);
+    const passes = frames.map((frame, index): ShaderPass => {
+      const differencePass = createDifferencePass(grid, reference, frame, NO_SHIFT);
       return {
         source: WEIGHT_SHADER,
-        size,
+        size: grid.size,
         inputs: [
           [reference, 'linear'],
           [track(renderPass(context, differencePass)), 'nearest'],
           [noiseProfile, 'linear'],
         ],
-        uniforms: [],
+        uniforms: [frameWeights[index]],
       };
     });
     return renderStack(context, passes);

@@ -37,11 +37,12 @@ export const DIFFERENCE_SHADER = `
 uniform shader reference;
 uniform shader frame;
 ${BLOCK_CENTER}
-uniform float frameShift;
+uniform float2 frameShift;
 
 float3 getDifference(float2 position) {
   half4 color = frame.eval(position + frameShift);
-  return color.a < 0.99 ? float3(1.0) : float3(color.rgb - reference.eval(position).rgb);
+  half4 referenceColor = reference.eval(position);
+  return color.a * referenceColor.a < 0.99 ? float3(2.0) : float3(color.rgb - referenceColor.rgb);
 }
 
 half4 main(float2 block) {
@@ -60,7 +61,7 @@ half4 main(float2 block) {
     sum += difference;`,
   )}
   energy.z = dot(sum, sum) / 4.0;
-  return half4(sqrt(sqrt(energy / 12.0)), 1.0);
+  return half4(saturate(sqrt(sqrt(energy / 12.0))), 1.0);
 }`;
 
 /** The weight falls as the difference over 3 × 3 blocks exceeds what noise explains. */
@@ -68,6 +69,7 @@ export const WEIGHT_SHADER = `
 uniform shader reference;
 uniform shader differences;
 uniform shader noiseProfile;
+uniform float frameWeight;
 ${NOISE_LOOKUP}
 
 half4 main(float2 block) {
@@ -85,8 +87,8 @@ half4 main(float2 block) {
   ${unroll(QUADRANT_OFFSETS, (offset) => `sum += reference.eval(center + 2.0 * ${offset}).rgb;`)}
   float2 noise = 255.0 * getNoise(sum / 4.0).yz;
   float2 excess = energy * (65025.0 / 9.0) / (noise * noise) - float2(1.5, 2.5);
-  float mismatch = max(0.0, max(excess.x, 0.5 * excess.y)) * 1.0;
-  return half4(half3(1.0 / (1.0 + mismatch * mismatch)), 1.0);
+  float mismatch = max(0.0, max(excess.x, 0.5 * excess.y));
+  return half4(half3(frameWeight / (1.0 + mismatch * mismatch)), 1.0);
 }`;
 
 /** The weight maps are stacked vertically in one image, which saves child shaders. */

@@ -7,7 +7,7 @@ export function unroll<Item>(
   return items.map(createStatement).join('\n');
 }
 
-/** Returns the SkSL offsets of a square window that has `coordinates` on both axes. */
-export function getWindowOffsets(coordinates: number[]): string[] {
-  return coordinates.flatMap((y) => coordinates.map((x) => `float2(${x}, ${y})`));
+/** Returns the SkSL offsets of a window, row by row. */
+export function getWindowOffsets(columns: number[], rows = columns): string[] {
+  return rows.flatMap((y) => columns.map((x) => `float2(${x}, ${y})`));
 }
