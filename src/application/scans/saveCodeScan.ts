@@ -1,0 +1,35 @@
+import { insertScan } from '@/data/scanRepository';
+import { getCodeSearchText, getCodeTitle } from '@/domain/codes/describeCode';
+import { parseCode } from '@/domain/codes/parseCode';
+import type { Scan } from '@/domain/scan';
+
+import type { AppContext } from '../appContext';
+import { writeScans } from './deleteScans';
+import type { ReadCode } from './readCodes';
+
+export async function saveCodeScan(
+  context: AppContext,
+  { format, payload }: ReadCode,
+  createdAt: Date = new Date(),
+): Promise<Scan> {
+  const code = parseCode(format, payload);
+  const scan: Scan = {
+    id: context.services.system.createUuid(),
+    type: 'code',
+    createdAt: createdAt.toISOString(),
+    codeFormat: code.format,
+    payloadType: code.type,
+    payload: code.text,
+    isLink: code.link !== null,
+    title: getCodeTitle(code),
+    preview: '',
+    pageCount: 0,
+    imageUri: null,
+    ocrText: null,
+    ocrLanguage: null,
+  };
+  await writeScans(context, (transaction) =>
+    insertScan(transaction, scan, getCodeSearchText(code)),
+  );
+  return scan;
+}
