@@ -23,10 +23,15 @@ CREATE TABLE captures (
   watermarkPresetId TEXT,
   watermarkText TEXT,
   proSettings TEXT,
-  isEdit INTEGER NOT NULL
+  isEdit INTEGER NOT NULL,
+  dayKey TEXT GENERATED ALWAYS AS (date(createdAt, utcOffsetMinutes || ' minutes'))
 );
 CREATE INDEX capturesByTime ON captures (status, createdAt, id);
 CREATE INDEX capturesByLibraryStatus ON captures (libraryStatus, status, createdAt);
+-- The Gallery's order. The trailing columns let a filter skip rows without reading them.
+CREATE INDEX capturesByDay ON captures (
+  status, dayKey, createdAt, id, kind, mode, isEdit, watermarkPresetId
+);
 
 CREATE TABLE watermarkPresets (
   id TEXT PRIMARY KEY NOT NULL,

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { LibraryBanner } from '@/components/LibraryBanner';
+import { formatCount } from '@/domain/text';
+import { spacing } from '@/theme';
+
+export function GalleryBanners({ pendingCount }: { pendingCount: number }) {
+  return (
+    <View style={styles.banners}>
+      {pendingCount > 0 && (
+        <Banner
+          icon="time-outline"
+          tone="blue"
+          title={`${formatCount(pendingCount, 'capture')} to review`}
+          message="Choose what to keep."
+          action={{ label: 'Review', onPress: () => router.push('/review') }}
+        />
+      )}
+      <LibraryBanner />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banners: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});
