@@ -40,5 +40,9 @@ function checkPrivacyManifest(iosDirectory: string): void {
 export function checkIosProject(iosDirectory: string, linkedModules: string[]): string {
   checkInfoPlist(iosDirectory);
   checkPrivacyManifest(iosDirectory);
+  assert(
+    readText(iosDirectory, '.xcode.env').includes('SOURCEMAP_FILE'),
+    'Without SOURCEMAP_FILE, the release bundle is larger than the one that is measured.',
+  );
   return `ios: ${IOS_USAGE_KEYS.length} usage strings, ${new Set(linkedModules).size} native modules`;
 }
