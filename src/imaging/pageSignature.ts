@@ -1,0 +1,98 @@
+import { clamp, type Quad } from '@/domain/geometry';
+import type { LumaImage } from '@/domain/still';
+
+import { createHomography, projectPoint } from './pageRendering/perspective';
+
+/**
+ * A page's print on a square grid, in thousandths of the local brightness. It does not depend on
+ * the page's position, perspective or lighting.
+ */
+export type PageSignature = number[];
+
+const GRID_SIDE = 24;
+const CELL_INDEXES = Array.from({ length: GRID_SIDE ** 2 }, (_, index) => index);
+/** Keeps the desk out of the samples when the corners are slightly wrong. */
+const PAGE_INSET = 0.07;
+const SAMPLE_OFFSETS = [0, 0.5, 1];
+const BRIGHTNESS_RADIUS = 2;
+/** In cells. They absorb the detector's error. */
+const COMPARISON_SHIFTS = [0, -0.5, 0.5];
+/** A difference below this is sensor noise, even on a blank page. */
+const NOISE_LEVEL = 10;
+const MAX_RELATIVE_DIFFERENCE = 0.55;
+
+function interpolate(values: ArrayLike<number>, width: number, x: number, y: number): number {
+  const left = clamp(Math.floor(x), 0, width - 2);
+  const top = clamp(Math.floor(y), 0, values.length / width - 2);
+  const weightX = clamp(x - left, 0, 1);
+  const weightY = clamp(y - top, 0, 1);
+  const index = top * width + left;
+  const upper = values[index] * (1 - weightX) + values[index + 1] * weightX;
+  const lower = values[index + width] * (1 - weightX) + values[index + width + 1] * weightX;
+  return upper * (1 - weightY) + lower * weightY;
+}
+
+function mapCells(getValue: (column: number, row: number) => number): number[] {
+  return CELL_INDEXES.map((index) => getValue(index % GRID_SIDE, Math.floor(index / GRID_SIDE)));
+}
+
+function getLocalBrightness(cells: number[], column: number, row: number): number {
+  // A window that stays centred at the edges cancels a gradient of light there too.
+  const radiusX = Math.min(BRIGHTNESS_RADIUS, column, GRID_SIDE - 1 - column);
+  const radiusY = Math.min(BRIGHTNESS_RADIUS, row, GRID_SIDE - 1 - row);
+  let sum = 0;
+  for (let y = row - radiusY; y <= row + radiusY; y++) {
+    for (let x = column - radiusX; x <= column + radiusX; x++) sum += cells[y * GRID_SIDE + x];
+  }
+  return sum / ((2 * radiusX + 1) * (2 * radiusY + 1));
+}
+
+export function createPageSignature(image: LumaImage, quad: Quad): PageSignature {
+  const homography = createHomography(quad);
+  const toPage = (cell: number) => PAGE_INSET + (cell / GRID_SIDE) * (1 - 2 * PAGE_INSET);
+  const cells = mapCells((column, row) => {
+    let sum = 1;
+    for (const offsetY of SAMPLE_OFFSETS) {
+      for (const offsetX of SAMPLE_OFFSETS) {
+        const { x, y } = projectPoint(homography, toPage(column + offsetX), toPage(row + offsetY));
+        sum += interpolate(image.pixels, image.width, x * image.width - 0.5, y * image.height - 0.5);
+      }
+    }
+    return sum;
+  });
+  return mapCells((column, row) => {
+    const ratio = cells[row * GRID_SIDE + column] / getLocalBrightness(cells, column, row);
+    return Math.round(1000 * (ratio - 1));
+  });
+}
+
+function getRootMeanSquare(values: number[]): number {
+  return Math.sqrt(values.reduce((sum, value) => sum + value * value, 0) / values.length);
+}
+
+function rotateSignature(signature: PageSignature): PageSignature {
+  return mapCells((column, row) => signature[(GRID_SIDE - 1 - column) * GRID_SIDE + row]);
+}
+
+/** Whether the signatures show the same print, in any of the four orientations. */
+export function isSamePage(first: PageSignature, second: PageSignature): boolean {
+  const contrast = Math.max(getRootMeanSquare(first), getRootMeanSquare(second));
+  const tolerance = Math.max(NOISE_LEVEL, MAX_RELATIVE_DIFFERENCE * contrast);
+  const matchesFirst = (candidate: PageSignature, shiftX: number, shiftY: number) => {
+    const differences = mapCells(
+      (column, row) =>
+        first[row * GRID_SIDE + column] -
+        interpolate(candidate, GRID_SIDE, column + shiftX, row + shiftY),
+    );
+    return getRootMeanSquare(differences) <= tolerance;
+  };
+  const orientations = [second];
+  while (orientations.length < 4) orientations.unshift(rotateSignature(orientations[0]));
+  return orientations
+    .reverse()
+    .some((candidate) =>
+      COMPARISON_SHIFTS.some((shiftY) =>
+        COMPARISON_SHIFTS.some((shiftX) => matchesFirst(candidate, shiftX, shiftY)),
+      ),
+    );
+}
