@@ -16,7 +16,8 @@ export function PhotoPickerGrid({ selectedIds, maximumCount, onChange }: PhotoPi
   function togglePhoto(id: string) {
     if (selectedIds.includes(id)) onChange(selectedIds.filter((selectedId) => selectedId !== id));
     else if (selectedIds.length < maximumCount) onChange([...selectedIds, id]);
-    else showToast({ message: `You can pick ${formatCount(maximumCount, 'photo')}. Deselect one.` });
+    else
+      showToast({ message: `You can pick ${formatCount(maximumCount, 'photo')}. Deselect one.` });
   }
   return (
     <CaptureGrid

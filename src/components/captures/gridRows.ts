@@ -32,16 +32,13 @@ export function createGridRows(items: GalleryItem[]): GridRow[] {
     const getRowItems = (rowIndex: number) =>
       day.items.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT);
     const rowCount = Math.ceil(day.items.length / COLUMN_COUNT);
-    const tileRows = Array.from(
-      { length: rowCount },
-      (_, rowIndex): TileRow => ({
-        type: 'tiles',
-        key: `${day.key}/${rowIndex}`,
-        items: getRowItems(rowIndex),
-        isFirstOfDay: rowIndex === 0,
-        nextRowItemCount: getRowItems(rowIndex + 1).length,
-      }),
-    );
+    const tileRows = Array.from({ length: rowCount }, (_, rowIndex): TileRow => ({
+      type: 'tiles',
+      key: `${day.key}/${rowIndex}`,
+      items: getRowItems(rowIndex),
+      isFirstOfDay: rowIndex === 0,
+      nextRowItemCount: getRowItems(rowIndex + 1).length,
+    }));
     return [day, ...tileRows];
   });
 }

@@ -27,7 +27,12 @@ export function GalleryScreen() {
       {keptCount > 0 && (
         <ChipRow>
           {FILTER_OPTIONS.map((item) => (
-            <Chip key={item.filter} label={item.label} isSelected={item === option} onPress={() => setOption(item)} />
+            <Chip
+              key={item.filter}
+              label={item.label}
+              isSelected={item === option}
+              onPress={() => setOption(item)}
+            />
           ))}
         </ChipRow>
       )}

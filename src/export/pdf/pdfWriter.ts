@@ -1,0 +1,102 @@
+import { createAppError } from '@/domain/errors';
+import type { Rect, Size } from '@/domain/geometry';
+
+import { concatenateBytes } from '../bytes';
+import type { ByteSink } from '../byteSink';
+import { parseJpeg } from '../jpeg';
+import { createObjectWriter, type ObjectWriter } from './objectWriter';
+import { formatNumbers, formatTextString } from './syntax';
+import { createTextLayer, type PdfTextLine } from './textLayer';
+
+export type { PdfTextLine };
+
+export const A4_SIZE: Size = { width: 595.28, height: 841.89 };
+
+export interface PdfImage {
+  /** An upright greyscale or colour JPEG. It is embedded unchanged, with any metadata. */
+  bytes: Uint8Array;
+  rect: Rect;
+}
+
+/** Lengths are in points, from the top left corner of the page. */
+export interface PdfPage {
+  size: Size;
+  images: PdfImage[];
+  /** In reading order. */
+  textLines: PdfTextLine[];
+}
+
+/** Await each call before the next. Nothing of a page stays in memory after `addPage`. */
+export interface PdfWriter {
+  addPage(page: PdfPage): Promise<void>;
+  /** Completes the document. The caller closes the sink. */
+  finish(): Promise<void>;
+}
+
+const DEVICE_COLOR_SPACES: Record<number, string> = { 1: '/DeviceGray', 3: '/DeviceRGB' };
+/** The marker, the length, `ICC_PROFILE\0`, the chunk number and the chunk count. */
+const PROFILE_HEADER_BYTE_COUNT = 18;
+
+async function writeImage(objects: ObjectWriter, bytes: Uint8Array): Promise<string> {
+  const { size, componentCount, colorProfileSegments } = parseJpeg(bytes);
+  let colorSpace = DEVICE_COLOR_SPACES[componentCount];
+  if (!colorSpace) {
+    throw createAppError('unsupported_image', `componentCount is ${componentCount}, not 1 or 3.`);
+  }
+  // PDF readers ignore the profile inside a JPEG.
+  if (colorProfileSegments.length > 0) {
+    const profile = await objects.writeStream(
+      `/N ${componentCount} /Alternate ${colorSpace}`,
+      concatenateBytes(
+        colorProfileSegments.map((part) => part.subarray(PROFILE_HEADER_BYTE_COUNT)),
+      ),
+    );
+    colorSpace = `[/ICCBased ${profile}]`;
+  }
+  return objects.writeStream(
+    `/Type /XObject /Subtype /Image /Width ${size.width} /Height ${size.height} ` +
+      `/ColorSpace ${colorSpace} /BitsPerComponent 8 /Filter /DCTDecode`,
+    bytes,
+  );
+}
+
+/** Streams a PDF of JPEG images with an invisible text layer for search and copying. */
+export function createPdfWriter(sink: ByteSink, { title }: { title: string }): PdfWriter {
+  const objects = createObjectWriter(sink);
+  const pageTree = objects.reserveReference();
+  const textLayer = createTextLayer(objects);
+  const pages: string[] = [];
+
+  return {
+    async addPage({ size, images, textLines }) {
+      const imageResources: string[] = [];
+      const operators: string[] = [];
+      for (const [index, { bytes, rect }] of images.entries()) {
+        const bottom = size.height - rect.y - rect.height;
+        const matrix = formatNumbers(rect.width, 0, 0, rect.height, rect.x, bottom);
+        imageResources.push(`/Image${index} ${await writeImage(objects, bytes)}`);
+        operators.push(`q ${matrix} cm /Image${index} Do Q`);
+      }
+      const textOperators = textLines.map((line) => textLayer.createOperators(line, size.height));
+      const contents = await objects.writeStream('', [...operators, ...textOperators].join('\n'));
+      const page = await objects.writeDictionary(
+        `/Type /Page /Parent ${pageTree} /Contents ${contents} ` +
+          `/MediaBox [0 0 ${formatNumbers(size.width, size.height)}] ` +
+          `/Resources << ${textLayer.fontResource} /XObject << ${imageResources.join(' ')} >> >>`,
+      );
+      pages.push(page);
+    },
+    async finish() {
+      await textLayer.writeFont();
+      await objects.writeDictionary(
+        `/Type /Pages /Count ${pages.length} /Kids [${pages.join(' ')}]`,
+        pageTree,
+      );
+      const catalog = await objects.writeDictionary(`/Type /Catalog /Pages ${pageTree}`);
+      const info = await objects.writeDictionary(
+        `/Title ${formatTextString(title)} /Producer (Jotlens)`,
+      );
+      await objects.writeTrailer(`/Root ${catalog} /Info ${info}`);
+    },
+  };
+}
