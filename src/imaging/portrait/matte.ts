@@ -71,13 +71,9 @@ uniform shader backgroundColors;
 uniform float2 origin;
 uniform float2 maskScale;
 
-half4 main(float2 position) {
-  float3 color = photo.eval(position + origin).rgb;
-  float4 nearPerson = personColors.eval(position * maskScale);
-  float4 nearBackground = backgroundColors.eval(position * maskScale);
-  float probability = mask.eval(position * maskScale).r;
-  float alpha = smoothstep(0.3, 0.7, probability);
-
+half4 unmixColor(float3 color, float probability, float2 maskPosition) {
+  float4 nearPerson = personColors.eval(maskPosition);
+  float4 nearBackground = backgroundColors.eval(maskPosition);
   float3 background = nearBackground.rgb / max(nearBackground.a, 0.004);
   float3 person = nearPerson.rgb / max(nearPerson.a, 0.004);
   float3 axis = person - background;
@@ -88,12 +84,22 @@ half4 main(float2 position) {
   float confidence = proximity * smoothstep(0.08, 0.25, contrast) *
       (1 - smoothstep(0.15, 0.5, length(residual) / contrast));
   // The mask bounds the estimate, so that similar colours nearby do not become specks or holes.
-  float estimate = clamp((share - 0.1) / 0.8, smoothstep(0.7, 0.95, probability),
-      smoothstep(0.03, 0.3, probability));
-  alpha = mix(alpha, estimate, confidence);
+  float estimate = clamp((share - 0.1) / 0.8, smoothstep(0.6, 0.95, probability),
+      smoothstep(0.15, 0.6, probability));
+  float alpha = mix(smoothstep(0.3, 0.7, probability), estimate, confidence);
 
   float3 unmixed = saturate(person + alpha * (color - mix(background, person, alpha)));
   return half4(mix(color, unmixed, confidence) * alpha, alpha);
+}
+
+half4 main(float2 position) {
+  float probability = mask.eval(position * maskScale).r;
+  float3 color = photo.eval(position + origin).rgb;
+  half4 result = half4(color, 1) * step(0.5, probability);
+  if (probability > 0.15 && probability < 0.95) {
+    result = unmixColor(color, probability, position * maskScale);
+  }
+  return result;
 }`;
 
 /** The refined mask and the colours on both sides of its outline. The images cover `region`. */
