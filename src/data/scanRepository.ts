@@ -61,6 +61,15 @@ export function listScans(
   return summaryTable.select(reader, clauses, [filter.type, ...terms, limit]);
 }
 
+/** `scanCount` counts the whole history, whatever the filter is. */
+export async function readHistoryPage(reader: Reader, filter: ScanFilter, limit: number) {
+  const [scans, scanCount] = await Promise.all([
+    listScans(reader, filter, limit),
+    countScans(reader),
+  ]);
+  return { scans, scanCount };
+}
+
 function writeSearchText(transaction: Transaction, id: string, text: string): Promise<number> {
   return transaction.execute('REPLACE INTO scanSearchTexts (scanId, foldedText) VALUES (?, ?)', [
     id,

@@ -1,20 +1,16 @@
 import { insertScan } from '@/data/scanRepository';
 import { getCodeSearchText, getCodeTitle } from '@/domain/codes/describeCode';
 import { parseCode } from '@/domain/codes/parseCode';
+import type { ParsedCode } from '@/domain/codes/payload';
 import type { Scan } from '@/domain/scan';
 
 import type { AppContext } from '../appContext';
 import { writeScans } from './deleteScans';
 import type { ReadCode } from './readCodes';
 
-export async function saveCodeScan(
-  context: AppContext,
-  { format, payload }: ReadCode,
-  createdAt: Date = new Date(),
-): Promise<Scan> {
-  const code = parseCode(format, payload);
-  const scan: Scan = {
-    id: context.services.system.createUuid(),
+export function createCodeScan(id: string, code: ParsedCode, createdAt: Date): Scan {
+  return {
+    id,
     type: 'code',
     createdAt: createdAt.toISOString(),
     codeFormat: code.format,
@@ -28,6 +24,15 @@ export async function saveCodeScan(
     ocrText: null,
     ocrLanguage: null,
   };
+}
+
+export async function saveCodeScan(
+  context: AppContext,
+  { format, payload }: ReadCode,
+  createdAt: Date = new Date(),
+): Promise<Scan> {
+  const code = parseCode(format, payload);
+  const scan = createCodeScan(context.services.system.createUuid(), code, createdAt);
   await writeScans(context, (transaction) =>
     insertScan(transaction, scan, getCodeSearchText(code)),
   );

@@ -30,8 +30,6 @@ const INVISIBLE_CHARACTERS =
 /** Where a Wi-Fi password may begin, in a malformed code, in plain text or inside a link. */
 const PASSWORD_START =
   /(?:wi-?fi|wlan)\s*(?:[:;]|%3a)|wi-?fi\W*[stp]:|;\s*p:|^\s*p:(?=[^]*;\s*[st]:)|password\s*[:=]/i;
-/** A lost or escaped separator joins the password field to the network name. */
-const PASSWORD_START_IN_SSID = /\W?p\s*[:=]|password/i;
 
 /** Writes characters that could hide or reorder text as `<U+202E>`. */
 export function escapeInvisibleCharacters(text: string): string {
@@ -41,8 +39,8 @@ export function escapeInvisibleCharacters(text: string): string {
   });
 }
 
-function cutAtMatch(text: string, pattern: RegExp): string {
-  const index = text.search(pattern);
+function removePassword(text: string): string {
+  const index = text.search(PASSWORD_START);
   return index < 0 ? text : text.slice(0, index);
 }
 
@@ -55,9 +53,9 @@ export function mayContainPassword(code: ParsedCode): boolean {
 /** Returns the texts that may be listed and searched, with the most descriptive first. */
 function getPublicTexts(code: ParsedCode): string[] {
   const values = code.fields.map(({ value }) => value);
-  if (code.type === 'wifi') return [cutAtMatch(values[0], PASSWORD_START_IN_SSID)];
-  const texts = code.link ? [code.link.host, code.text] : values.length > 0 ? values : [code.text];
-  return texts.map((text) => cutAtMatch(text, PASSWORD_START));
+  if (code.type === 'wifi') return values.slice(0, 1);
+  if (code.link) return [code.link.host, removePassword(code.text)];
+  return (values.length > 0 ? values : [code.text]).map(removePassword);
 }
 
 /** One line that never holds a Wi-Fi password. */

@@ -20,7 +20,10 @@ const FIELD_PARSERS: [PayloadType, FieldParser][] = [
   ['geo', parseGeo],
 ];
 
-function parseProduct(format: CodeFormat, text: string): Pick<ParsedCode, 'format' | 'text'> | null {
+function parseProduct(
+  format: CodeFormat,
+  text: string,
+): Pick<ParsedCode, 'format' | 'text'> | null {
   if (format === 'ean8') return /^\d{8}$/.test(text) ? { format, text } : null;
   if (format !== 'ean13' && format !== 'upca') return null;
   // iOS reports UPC-A as EAN-13 with a leading zero; the bars are the same.

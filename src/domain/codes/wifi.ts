@@ -1,4 +1,4 @@
-import { parseRecord, splitUnescaped, unescapeValue } from './delimitedText';
+import { parseRecord, splitUnescaped, unescapeValue, type DelimitedRecord } from './delimitedText';
 import { createFields, type FieldParser } from './payload';
 
 const SECURITY_NAMES = new Map([
@@ -17,17 +17,22 @@ function unquoteValue(value: string): string {
   return unescapeValue(isQuoted ? value.slice(1, -1) : value);
 }
 
+/** Whether a lost, extra or escaped separator may have put the password into another field. */
+function isPasswordAmbiguous(record: DelimitedRecord): boolean {
+  return [...record].some(([key, [value, ...repeatedValues]]) => {
+    if (repeatedValues.length > 0) return true;
+    if (key === 'P') return false;
+    const hasStrayText = splitUnescaped(value, ';').length > 1;
+    return hasStrayText || (!record.has('P') && /p\s*[:=]|password/i.test(value));
+  });
+}
+
 /** Hex values stay as written: `CAFE` is a name, and phones accept a hex key as a password. */
 export const parseWifi: FieldParser = (text) => {
   const record = parseRecord(text, 'WIFI');
   if (!record) return null;
-  // A repeated key, or stray text after any value but the password, may be a part of the password.
-  const isAmbiguous = [...record].some(
-    ([key, values]) =>
-      values.length > 1 || (key !== 'P' && splitUnescaped(values[0], ';').length > 1),
-  );
   const readValue = (key: string) => unquoteValue(record.get(key)?.[0] ?? '');
-  if (isAmbiguous || readValue('S') === '') return null;
+  if (readValue('S') === '' || isPasswordAmbiguous(record)) return null;
 
   const securityType = readValue('T').trim().toUpperCase();
   // WPA3 networks write `T:WPA` and set the lowest bit of `R` to forbid WPA2.

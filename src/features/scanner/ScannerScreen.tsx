@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useIsScreenVisible } from '@/store/useIsForeground';
 
+import { CodeScanner } from './code/CodeScanner';
 import { DocumentScanner } from './document/DocumentScanner';
 
 const TABS = [
@@ -47,7 +48,13 @@ export function ScannerScreen() {
           />
         )}
       </NavigationBar>
-      <CameraGate>{tab === 'document' && <DocumentScanner {...tabProps} />}</CameraGate>
+      {tab === 'code' ? (
+        <CodeScanner {...tabProps} />
+      ) : (
+        <CameraGate>
+          <DocumentScanner {...tabProps} />
+        </CameraGate>
+      )}
     </Screen>
   );
 }

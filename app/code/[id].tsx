@@ -1,0 +1,1 @@
+export { CodeResultScreen as default } from '@/features/code-result/CodeResultScreen';
