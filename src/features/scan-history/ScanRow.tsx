@@ -50,7 +50,8 @@ export function ScanRow({
   // The list recycles this row for other scans, which must not inherit its offset.
   useEffect(() => swipeable.current?.reset(), [scan.id]);
   useEffect(() => {
-    if (!isSwiped) swipeable.current?.close();
+    const row = swipeable.current;
+    if (isSwiped) return () => row?.close();
   }, [isSwiped]);
 
   const renderDeleteButton = () => (
