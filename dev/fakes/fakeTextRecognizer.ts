@@ -1,9 +1,10 @@
 import type { TextRecognizer } from '@/services/TextRecognizer';
 
 import type { FakeEnvironment } from './fakeEnvironment';
-import { SAMPLE_PAGE_LINES } from './samplePage';
+import { getSampleLines } from './samplePage';
 import { simulateOutcome } from './scenario';
 
+/** Reads the sheet that `scenario.sheet` names at the time of the call, whatever the image. */
 export function createFakeTextRecognizer({ scenario }: FakeEnvironment): TextRecognizer {
   return {
     getSupportedScripts: async () => ['latin', 'chinese', 'devanagari', 'japanese', 'korean'],
@@ -12,10 +13,12 @@ export function createFakeTextRecognizer({ scenario }: FakeEnvironment): TextRec
       if (scenario.ocr === 'empty') return [];
       const repeatCount = scenario.ocr === 'long' ? 100 : 1;
       // Reversed, because real recognizers do not return lines in reading order.
-      return SAMPLE_PAGE_LINES.map((line) => ({
-        ...line,
-        text: Array(repeatCount).fill(line.text).join(' '),
-      })).reverse();
+      return getSampleLines(scenario.sheet)
+        .map((line) => ({
+          ...line,
+          text: Array(repeatCount).fill(line.text).join(' '),
+        }))
+        .reverse();
     },
   };
 }

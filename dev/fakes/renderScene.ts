@@ -7,12 +7,16 @@ import { decodeImage, encodeJpeg, renderImage } from '@/imaging/images';
 
 import type { FakeEnvironment } from './fakeEnvironment';
 import { drawSamplePage } from './samplePage';
+import type { SheetName } from './sampleSheets';
 
-function cropScene(context: ImagingContext, input: { bytes: Uint8Array | null; size: Size }) {
-  const { bytes, size } = input;
+function cropScene(
+  context: ImagingContext,
+  input: { bytes: Uint8Array | null; size: Size; sheet: SheetName },
+) {
+  const { bytes, size, sheet } = input;
   return runWithDisposal((track) => {
     const frame = renderImage(context, size, (canvas) => {
-      if (!bytes) return drawSamplePage(canvas, size, context.fonts);
+      if (!bytes) return drawSamplePage(canvas, size, context.fonts, sheet);
       const scene = track(decodeImage(bytes));
       const scale = Math.max(size.width / scene.width(), size.height / scene.height());
       canvas.translate(size.width / 2, size.height / 2);
@@ -31,5 +35,5 @@ export async function renderScene(
   size: Size = environment.stillSize,
 ): Promise<Uint8Array> {
   const bytes = name === 'page' ? null : await environment.loadScene(name);
-  return environment.imageWorker.run(cropScene, { bytes, size });
+  return environment.imageWorker.run(cropScene, { bytes, size, sheet: environment.scenario.sheet });
 }

@@ -2,33 +2,37 @@ import { Skia, type SkCanvas } from '@shopify/react-native-skia';
 
 import type { Quad, Size } from '@/domain/geometry';
 import type { FontSet } from '@/domain/imagingContext';
+import type { LumaImage } from '@/domain/still';
+import {
+  createHomography,
+  invertHomography,
+  projectPoint,
+} from '@/imaging/pageRendering/perspective';
 import { createParagraph } from '@/imaging/text';
 import type { RecognizedLine } from '@/services/TextRecognizer';
 
-const PAGE_SIZE = { width: 595, height: 842 };
-const TEXT_LINES = [
-  'Inspection report',
-  '',
-  'The north facade was checked on 11 January.',
-  'Two anchor points need new bolts before the',
-  'scaffold is loaded. Drainage is clear and the',
-  'access gate locks correctly.',
-  '',
-  'The roof membrane shows no damage. Gutters',
-  'on the east side were cleaned during the visit.',
-  '',
-  'The next visit is planned for 25 January.',
-];
+import { SAMPLE_SHEETS, type SheetName } from './sampleSheets';
 
-export const SAMPLE_PAGE_LINES: RecognizedLine[] = TEXT_LINES.map((text, index) => ({
-  text,
-  frame: {
-    x: 0.1,
-    y: 0.09 + index * 0.04,
-    width: text.length * (index === 0 ? 0.028 : 0.0172),
-    height: index === 0 ? 0.045 : 0.03,
-  },
-})).filter((line) => line.text !== '');
+const PAGE_SIZE = { width: 595, height: 842 };
+const FRAME_SIZE = { width: 96, height: 128 };
+
+/** Returns what a recognizer finds on `sheet`. A tab starts a second cell. */
+export function getSampleLines(sheet: SheetName): RecognizedLine[] {
+  return SAMPLE_SHEETS[sheet].split('\n').flatMap((line, index) =>
+    line
+      .split('\t')
+      .filter(Boolean)
+      .map((text, cellIndex) => ({
+        text,
+        frame: {
+          x: 0.1 + cellIndex * 0.6,
+          y: 0.09 + index * 0.04,
+          width: text.length * (index === 0 ? 0.028 : 0.0172),
+          height: index === 0 ? 0.045 : 0.03,
+        },
+      })),
+  );
+}
 
 /** Where the page lies in the scene: a parallelogram, so that an affine transform draws it. */
 export const SAMPLE_PAGE_QUAD: Quad = [
@@ -39,7 +43,12 @@ export const SAMPLE_PAGE_QUAD: Quad = [
 ];
 
 /** Draws a printed page on a desk. */
-export function drawSamplePage(canvas: SkCanvas, size: Size, fonts: FontSet): void {
+export function drawSamplePage(
+  canvas: SkCanvas,
+  size: Size,
+  fonts: FontSet,
+  sheet: SheetName,
+): void {
   canvas.clear(Skia.Color('#5B4129'));
   const [origin, right, , bottom] = SAMPLE_PAGE_QUAD;
   canvas.scale(size.width, size.height);
@@ -60,7 +69,7 @@ export function drawSamplePage(canvas: SkCanvas, size: Size, fonts: FontSet): vo
   paint.setColor(Skia.Color('#EFEBE2'));
   canvas.drawRect({ x: 0, y: 0, ...PAGE_SIZE }, paint);
   paint.dispose();
-  SAMPLE_PAGE_LINES.forEach(({ text, frame }, index) => {
+  getSampleLines(sheet).forEach(({ text, frame }, index) => {
     const style = {
       color: Skia.Color('#1C1C1E'),
       fontSize: index === 0 ? 32 : 21,
@@ -70,4 +79,21 @@ export function drawSamplePage(canvas: SkCanvas, size: Size, fonts: FontSet): vo
     paragraph.paint(canvas, frame.x * PAGE_SIZE.width, frame.y * PAGE_SIZE.height);
     paragraph.dispose();
   });
+}
+
+/** Returns a live frame in which each line of `sheet` is a grey bar, as it is at this size. */
+export function createSampleFrame(sheet: SheetName, quad: Quad = SAMPLE_PAGE_QUAD): LumaImage {
+  const { width, height } = FRAME_SIZE;
+  const frames = getSampleLines(sheet).map((line) => line.frame);
+  const homography = invertHomography(createHomography(quad));
+  const pixels = new Uint8Array(width * height).map((_, index) => {
+    const [column, row] = [index % width, Math.floor(index / width)];
+    const { x, y } = projectPoint(homography, (column + 0.5) / width, (row + 0.5) / height);
+    if (Math.min(x, y) < 0 || Math.max(x, y) > 1) return 70;
+    const isPrinted = frames.some(
+      (frame) => x >= frame.x && x < frame.x + frame.width && y >= frame.y && y < frame.y + 0.04,
+    );
+    return isPrinted ? 170 : 230;
+  });
+  return { pixels, width, height };
 }

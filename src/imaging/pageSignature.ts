@@ -55,7 +55,12 @@ export function createPageSignature(image: LumaImage, quad: Quad): PageSignature
     for (const offsetY of SAMPLE_OFFSETS) {
       for (const offsetX of SAMPLE_OFFSETS) {
         const { x, y } = projectPoint(homography, toPage(column + offsetX), toPage(row + offsetY));
-        sum += interpolate(image.pixels, image.width, x * image.width - 0.5, y * image.height - 0.5);
+        sum += interpolate(
+          image.pixels,
+          image.width,
+          x * image.width - 0.5,
+          y * image.height - 0.5,
+        );
       }
     }
     return sum;

@@ -83,7 +83,9 @@ async function insertPage(
   const replacedPage = pages.find(({ id }) => id === replacedPageId);
   if (replacedPage) await deletePageRow(transaction, replacedPage.id);
   else if (pages.length >= MAX_PAGE_COUNT) {
-    throw new RangeError(`Scan ${page.scanId} already has MAX_PAGE_COUNT (${MAX_PAGE_COUNT}) pages.`);
+    throw new RangeError(
+      `Scan ${page.scanId} already has MAX_PAGE_COUNT (${MAX_PAGE_COUNT}) pages.`,
+    );
   }
   const sortIndex = replacedPage?.sortIndex ?? (pages.at(-1)?.sortIndex ?? -1) + 1;
   await scanPageTable.insert(transaction, { ...page, sortIndex });

@@ -23,7 +23,8 @@ export function LiveOutline({ outline, size }: { outline: SharedValue<Quad | nul
   useAnimatedReaction(
     () => outline.get(),
     (quad, previousQuad) => {
-      if (!quad !== !previousQuad) opacity.set(withTiming(quad ? 1 : 0, { duration: ANIMATION_MS }));
+      if (!quad !== !previousQuad)
+        opacity.set(withTiming(quad ? 1 : 0, { duration: ANIMATION_MS }));
       if (!quad) return;
       const target = quad.flatMap(({ x, y }) => [x, y]);
       coordinates.set(previousQuad ? withTiming(target, GLIDE_TIMING) : target);
