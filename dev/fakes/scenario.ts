@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { SHEET_NAMES } from './sampleSheets';
+
 /** `denied`: the permission prompt is declined. `blocked`: it was declined for good before. */
 const PERMISSION_OUTCOMES = ['granted', 'prompt', 'denied', 'blocked'] as const;
 
@@ -23,6 +25,8 @@ export const scenarioSchema = z.object({
   person: createOutcome(['success', 'none', 'error', 'timeout', 'unsupported']),
   motion: createOutcome(['level', 'tilted', 'flat', 'shaking', 'unsupported']),
   picker: createOutcome(['success', 'dismissed', 'corrupt', 'oversized']),
+  /** The printed sheet that the document scanner sees, by its name in `sampleSheets.ts`. */
+  sheet: createOutcome(SHEET_NAMES),
   /** The code that the scanner sees, by its name in `sampleCodes.ts`. */
   code: z.string().default('none'),
   /** The photograph that the back camera sees, by its name in `scenes/`. */

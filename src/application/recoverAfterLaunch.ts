@@ -2,6 +2,7 @@ import { listUnreferencedFiles } from '@/data/unreferencedFileRepository';
 
 import type { AppContext } from './appContext';
 import { recoverCaptures } from './capture/recoverCaptures';
+import { resumeProcessing } from './documents/processPages';
 import { recoverLibraryCopies } from './library/syncPhotoLibrary';
 import { purgeDeletedScans } from './scans/deleteScans';
 
@@ -20,6 +21,7 @@ export async function recoverAfterLaunch(context: AppContext): Promise<void> {
     removeOrphanFiles(context),
     recoverLibraryCopies(context),
     purgeDeletedScans(context),
+    resumeProcessing(context),
     context.mediaStore.removeStaleTemporaryFiles(),
   ]);
 }
