@@ -1,6 +1,7 @@
 import type { Capture } from '@/domain/capture';
 
 import type { Reader } from './database';
+import { IN_JSON_ARRAY } from './table';
 
 const FILTER_CONDITIONS = {
   all: 'TRUE',
@@ -80,4 +81,26 @@ export async function countGalleryItems(
      FROM captures WHERE status IN ('saving', 'pending')`,
   );
   return counts;
+}
+
+/** What the share and delete sheets say about a selection. */
+export interface SelectionSummary {
+  itemCount: number;
+  videoCount: number;
+  byteCount: number;
+  /** Captures with saved coordinates. */
+  locatedCount: number;
+  /** Captures with a known copy in the photo library. */
+  libraryCount: number;
+}
+
+export async function summarizeSelection(reader: Reader, ids: string[]): Promise<SelectionSummary> {
+  const [summary] = await reader.select<SelectionSummary>(
+    `SELECT count(*) AS itemCount, count(*) FILTER (WHERE kind = 'video') AS videoCount,
+       total(byteCount) AS byteCount, count(latitude) AS locatedCount,
+       count(libraryAssetId) AS libraryCount
+     FROM captures WHERE id ${IN_JSON_ARRAY}`,
+    [JSON.stringify(ids)],
+  );
+  return summary;
 }

@@ -109,3 +109,9 @@ export async function writeWithoutLocation(
     outputUri: fileStorage.getUri(outputPath),
   });
 }
+
+/** Marks an edit, whose time is not that of a shutter press. */
+export function formatCaptureType(capture: Capture): string {
+  if (capture.kind === 'video') return 'Video';
+  return capture.isEdit ? 'Edited photo' : 'Photo';
+}

@@ -1,4 +1,5 @@
-import type { GalleryItem } from '@/data/galleryRepository';
+import type { GalleryItem, SelectionSummary } from '@/data/galleryRepository';
+import { formatCount } from '@/domain/text';
 import { formatDayLabel, formatDuration, formatTime, getCreationTime } from '@/domain/time';
 
 import type { IconName } from '../Icon';
@@ -37,4 +38,10 @@ export function formatTileLabel(item: GalleryItem): string {
     label === noun ? formatDuration(item.durationMs ?? 0) : label,
   );
   return [noun, formatCaptureTitle(item), ...details].join(', ');
+}
+
+/** Returns `5 photos`, `1 video` or, for a mixture, `6 items`. */
+export function formatSelection({ itemCount, videoCount }: SelectionSummary): string {
+  if (videoCount === 0) return formatCount(itemCount, 'photo');
+  return formatCount(itemCount, videoCount === itemCount ? 'video' : 'item');
 }
