@@ -1,0 +1,56 @@
+import { expect, openApp, pressButton, test } from '../support/browser';
+import { readPdf } from '../support/readPdf';
+
+async function swipeLeft(page) {
+  await page.mouse.move(340, 400);
+  await page.mouse.down();
+  await page.mouse.move(40, 400, { steps: 10 });
+  await page.mouse.up();
+}
+
+test('the stamped photos are sent as a searchable report', async ({ page }) => {
+  await openApp(page, '/gallery', { seed: 'captures' });
+  await page.getByRole('radio', { name: 'Stamped' }).click();
+  await pressButton(page, 'Select');
+  await page
+    .getByRole('button', { name: /^Select all/ })
+    .first()
+    .click();
+  await pressButton(page, 'Share');
+  await pressButton(page, /^Check-in report/);
+
+  const shared = await page.waitForFunction(() => {
+    const [file] = window.jotlensServices.sharing.sharedFiles;
+    return file && Array.from(file.bytes);
+  });
+  const { pages } = readPdf(Uint8Array.from(await shared.jsonValue()));
+  expect(pages[0].text).toContain('Site A · north facade');
+});
+
+test('the viewer zooms, swipes and deletes', async ({ page }) => {
+  await openApp(page, '/gallery', { seed: 'captures' });
+  await page
+    .getByRole('button', { name: /^Photo, / })
+    .first()
+    .click();
+  const photo = page.getByRole('img', { name: 'Photo', exact: true }).last();
+  const getPhotoWidth = async () => (await photo.boundingBox())?.width;
+  const previousButton = page.getByRole('button', { name: 'Previous item' });
+  await expect.poll(getPhotoWidth).toBeCloseTo(390, 0);
+
+  await page.mouse.dblclick(195, 400, { delay: 30 });
+  await expect.poll(getPhotoWidth).toBeCloseTo(390 * 4, 0);
+  await swipeLeft(page);
+  await expect(previousButton).toBeDisabled();
+
+  await page.mouse.dblclick(195, 400, { delay: 30 });
+  await expect.poll(getPhotoWidth).toBeCloseTo(390, 0);
+  await swipeLeft(page);
+  await expect(previousButton).toBeEnabled();
+
+  await pressButton(page, 'Delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByText('1 photo deleted')).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(page.getByText('11 items, all on this phone')).toBeVisible();
+});
