@@ -7,13 +7,21 @@ import { mergeSegments } from './lines';
 import { normalizeQuad } from './polygons';
 import { findCandidates } from './quadSearch';
 import { findSegments } from './segments';
+import { createScene, selectPage } from './selectPage';
+import { FRAME_WEIGHTS } from './weights';
 
 /** The longer side, in pixels, of the image that `detectPageInFrame` is designed for. */
 export const PAGE_ANALYSIS_SIDE = 128;
 
+const LINE_COUNT = 24;
+const CANDIDATE_COUNT = 6;
+
+/** Finds a page whose four sides are in view, so that a cut page is not captured automatically. */
 export function detectPageInFrame(image: LumaImage): Quad | null {
-  const [best] = findCandidates(mergeSegments(findSegments(image), image, 16), image, 1);
-  return best?.sides.every((side) => side.support > 0.45)
-    ? normalizeQuad(best.corners, image)
-    : null;
+  const segments = findSegments(image);
+  const lines = mergeSegments([segments], image, LINE_COUNT);
+  const candidates = findCandidates(lines, image, CANDIDATE_COUNT);
+  const scene = createScene({ luma: image, chroma: [] }, segments);
+  const corners = selectPage(scene, candidates, FRAME_WEIGHTS);
+  return corners && normalizeQuad(corners, image);
 }

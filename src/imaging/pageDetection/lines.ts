@@ -21,10 +21,15 @@ export interface SupportedLine extends Line {
 
 export const BIN_COUNT = 128;
 /** Relative to the longer image side. */
-const COLLINEAR_DISTANCE = 0.009;
-const MAXIMUM_ANGLE_SINE = 0.17;
+const COLLINEAR_DISTANCE = 0.008;
+const MERGE_SINE = 0.06;
+const SUPPORT_DISTANCE = 0.011;
+const SUPPORT_SINE = 0.17;
 /** A page is usually brighter than its background, so the opposite edge counts less. */
 const DARK_PAGE_WEIGHT = 0.7;
+const DIRECTION_COUNT = 16;
+const HALF_PRIORITY_STEP = 30;
+const REPETITION_PENALTY = 0.5;
 const FRAME_BORDER_STRENGTH = 0.45;
 
 /** Returns how far along `line` it meets `other`. */
@@ -40,7 +45,7 @@ export function intersectLines(line: Line, other: Line): Point {
   return { x: line.x + position * line.directionX, y: line.y + position * line.directionY };
 }
 
-function selectCollinear(segments: Segment[], line: Line, tolerance: number): Segment[] {
+function selectCollinear(segments: Segment[], line: Line, tolerance: number, maximumSine: number) {
   const { x, y, directionX, directionY } = line;
   const selected: Segment[] = [];
   for (let index = 0; index < segments.length; index++) {
@@ -48,13 +53,13 @@ function selectCollinear(segments: Segment[], line: Line, tolerance: number): Se
     const offset = (segment.x - x) * directionY - (segment.y - y) * directionX;
     if (offset > tolerance || offset < -tolerance) continue;
     const sine = Math.abs(segment.directionX * directionY - segment.directionY * directionX);
-    if (sine < MAXIMUM_ANGLE_SINE && sine * segment.length < 4 * tolerance) selected.push(segment);
+    if (sine < maximumSine && sine * segment.length < 4 * tolerance) selected.push(segment);
   }
   return selected;
 }
 
 /** Fits a line to the non-empty `segments` by total least squares. */
-function fitLine(segments: Segment[]): Line {
+export function fitLine(segments: (Line & { length: number; strength: number })[]): Line {
   let [total, sumX, sumY, sumXY, sumSquareDifference] = [0, 0, 0, 0, 0];
   for (const { x, y, directionX, directionY, length, strength } of segments) {
     const weight = length * strength;
@@ -110,28 +115,52 @@ export function createFrameBorders(size: Size): SupportedLine[] {
     { x: width / 2, y: height, directionX: -1, directionY: 0, length: width },
     { x: 0, y: height / 2, directionX: 0, directionY: -1, length: height },
   ].map((border) => {
-    const segment = { ...border, strength: FRAME_BORDER_STRENGTH, hasPolarity: true };
+    const segment = { ...border, strength: FRAME_BORDER_STRENGTH, step: 0, hasPolarity: true };
     return { ...measureSupport(border, [segment], size), isFrameBorder: true };
   });
 }
 
-/** Merges collinear `segments`, and returns the `lineCount` lines with the most support. */
-export function mergeSegments(segments: Segment[], size: Size, lineCount: number): SupportedLine[] {
-  const tolerance = COLLINEAR_DISTANCE * Math.max(size.width, size.height);
-  const seeds = [...segments].sort(
-    (first, second) => second.length * second.strength - first.length * first.strength,
-  );
+/**
+ * Orders `segments` by how much they look like the boundary of a surface. Each one lowers the
+ * priority of later ones in its direction, so that stripes or wood grain cannot fill the list.
+ */
+function rankSegments(segments: Segment[]): Segment[] {
+  const countsByDirection = new Array<number>(DIRECTION_COUNT).fill(0);
+  const entries = segments.map((segment) => ({
+    segment,
+    priority: segment.length * (0.1 + segment.step / (segment.step + HALF_PRIORITY_STEP)),
+  }));
+  const sortEntries = () => entries.sort((first, second) => second.priority - first.priority);
+  for (const entry of sortEntries()) {
+    const turns = Math.atan2(entry.segment.directionY, entry.segment.directionX) / (2 * Math.PI);
+    const direction = Math.round((turns + 1) * DIRECTION_COUNT) % DIRECTION_COUNT;
+    entry.priority /= 1 + REPETITION_PENALTY * countsByDirection[direction]++;
+  }
+  return sortEntries().map((entry) => entry.segment);
+}
+
+/** Merges collinear segments into at most `lineCount` lines. The planes take turns to seed one. */
+export function mergeSegments(segmentsByPlane: Segment[][], size: Size, lineCount: number) {
+  const side = Math.max(size.width, size.height);
+  const segments = segmentsByPlane.flat();
+  const rankings = segmentsByPlane.map(rankSegments);
   const merged = new Set<Segment>();
   const lines: SupportedLine[] = [];
-  for (const seed of seeds) {
-    if (lines.length >= 1.5 * lineCount) break;
-    if (merged.has(seed)) continue;
-    const members = selectCollinear(segments, seed, tolerance);
-    const line = fitLine(members);
-    for (const member of members) merged.add(member);
-    lines.push(measureSupport(line, selectCollinear(segments, line, 1.3 * tolerance), size));
+  for (let rank = 0; rank < segments.length && lines.length < lineCount; rank++) {
+    for (const ranking of rankings) {
+      const seed = ranking[rank];
+      if (!seed || merged.has(seed)) continue;
+      const members = selectCollinear(segments, seed, COLLINEAR_DISTANCE * side, MERGE_SINE);
+      const line = fitLine(members.filter((member) => !merged.has(member)));
+      for (const member of members) merged.add(member);
+      lines.push(
+        measureSupport(
+          line,
+          selectCollinear(segments, line, SUPPORT_DISTANCE * side, SUPPORT_SINE),
+          size,
+        ),
+      );
+    }
   }
-  const getTotal = (line: SupportedLine) =>
-    line.rightSupport[BIN_COUNT] + line.leftSupport[BIN_COUNT];
-  return lines.sort((first, second) => getTotal(second) - getTotal(first)).slice(0, lineCount);
+  return lines;
 }

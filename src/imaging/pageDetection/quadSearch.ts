@@ -2,7 +2,7 @@
 
 import type { Quad, Size } from '@/domain/geometry';
 
-import { isConvexQuad } from '../pageRendering/perspective';
+import { estimateRectangle, isConvexQuad } from '../pageRendering/perspective';
 import { BIN_COUNT, getCrossingPosition, intersectLines, type SupportedLine } from './lines';
 import { getMaximumCornerDistance, getPolygonArea } from './polygons';
 
@@ -19,7 +19,6 @@ export interface Candidate {
   /** In pixels. Side `index` runs from corner `index` to the next. */
   corners: Quad;
   sides: Side[];
-  score: number;
 }
 
 const MAXIMUM_CORNER_COSINE = Math.cos((50 * Math.PI) / 180);
@@ -29,12 +28,14 @@ const CORNER_MARGIN = 0.08;
 const MINIMUM_SIDE_BINS = 9;
 const OVERSHOOT_BINS = 5;
 const MINIMUM_SUPPORT = 0.2;
-const NEUTRAL_SUPPORT = 0.35;
-const OVERSHOOT_PENALTY = 5;
-const MINIMUM_AREA_FRACTION = 0.035;
+const NEUTRAL_SUPPORT = 0.5;
+const OVERSHOOT_PENALTY = 0.45;
+const MINIMUM_AREA_FRACTION = 0.04;
+const OUTLINES_PER_CANDIDATE = 12;
+const MAXIMUM_SKEW = 0.25;
 const MAXIMUM_FRAME_BORDER_COUNT = 2;
 /** Relative to the square root of the area. */
-const DUPLICATE_DISTANCE = 0.04;
+const DUPLICATE_DISTANCE = 0.03;
 
 function getCosine(first: SupportedLine, second: SupportedLine): number {
   return first.directionX * second.directionX + first.directionY * second.directionY;
@@ -62,7 +63,7 @@ function measureSide(line: SupportedLine, startBin: number, endBin: number): Sid
   const after =
     sums[Math.min(BIN_COUNT, high + 1 + OVERSHOOT_BINS)] - sums[Math.min(BIN_COUNT, high + 1)];
   const overshoot = line.isFrameBorder ? 0 : (before + after) / (2 * OVERSHOOT_BINS);
-  const score = (high - low) * (support - NEUTRAL_SUPPORT) - OVERSHOOT_PENALTY * overshoot;
+  const score = Math.sqrt(high - low) * (support - NEUTRAL_SUPPORT - OVERSHOOT_PENALTY * overshoot);
   return { line, support, overshoot, score };
 }
 
@@ -112,7 +113,7 @@ function findOutlines(lines: SupportedLine[], size: Size): { sides: Side[]; scor
 export function findCandidates(lines: SupportedLine[], size: Size, count: number): Candidate[] {
   const outlines = findOutlines(lines, size).sort((first, second) => second.score - first.score);
   const candidates: Candidate[] = [];
-  for (const { sides, score } of outlines.slice(0, 20 * count)) {
+  for (const { sides } of outlines.slice(0, OUTLINES_PER_CANDIDATE * count)) {
     if (candidates.length === count) break;
     if (sides.filter((side) => side.line.isFrameBorder).length > MAXIMUM_FRAME_BORDER_COUNT) {
       continue;
@@ -123,8 +124,11 @@ export function findCandidates(lines: SupportedLine[], size: Size, count: number
     const area = getPolygonArea(corners);
     if (!isConvexQuad(corners) || area < MINIMUM_AREA_FRACTION * size.width * size.height) continue;
     const distance = DUPLICATE_DISTANCE * Math.sqrt(area);
-    if (candidates.every((other) => getMaximumCornerDistance(other.corners, corners) > distance)) {
-      candidates.push({ corners, sides, score });
+    if (
+      candidates.every((other) => getMaximumCornerDistance(other.corners, corners) > distance) &&
+      estimateRectangle(corners, size).skew <= MAXIMUM_SKEW
+    ) {
+      candidates.push({ corners, sides });
     }
   }
   return candidates;

@@ -11,6 +11,8 @@ export interface Segment extends Point {
   length: number;
   /** From 0 for a barely visible edge to 1. */
   strength: number;
+  /** The difference in level between the surfaces on either side. Low for a thin line. */
+  step: number;
   /** False for an edge between hues, which has no brighter side. */
   hasPolarity: boolean;
 }
@@ -24,10 +26,11 @@ interface EdgeMap {
 }
 
 /** Sobel magnitudes, which are four times the height of a step. */
-const MINIMUM_MAGNITUDE = 10;
-const HALF_STRENGTH_MAGNITUDE = 14;
-const MINIMUM_ALIGNMENT = Math.cos(Math.PI / 9);
-const MINIMUM_PIXEL_COUNT = 8;
+const MINIMUM_MAGNITUDE = 8;
+const HALF_STRENGTH_MAGNITUDE = 11;
+const MINIMUM_ALIGNMENT = Math.cos(Math.PI / 11);
+const MINIMUM_PIXEL_COUNT = 7;
+const STEP_DISTANCE = 3;
 
 function createEdgeMap(image: LumaImage): EdgeMap {
   const { pixels, width } = image;
@@ -105,8 +108,18 @@ function growChain(edges: EdgeMap, seedIndex: number, neighborOffsets: number[])
   return chain;
 }
 
+/** Returns the mean difference between the pixels `offset` indices after and before `chain`. */
+function measureStep(pixels: Uint8Array, chain: number[], offset: number): number {
+  let sum = 0;
+  for (let position = 0; position < chain.length; position += 2) {
+    sum += pixels[chain[position] + offset] - pixels[chain[position] - offset] || 0;
+  }
+  return Math.max(0, (2 * sum) / chain.length);
+}
+
 /** Fits a segment to the pixels of `chain` by total least squares. */
-function fitSegment(edges: EdgeMap, chain: number[], width: number): Segment {
+function fitSegment(edges: EdgeMap, chain: number[], image: LumaImage): Segment {
+  const { pixels, width } = image;
   const count = chain.length;
   let [sumX, sumY, sumXX, sumXY, sumYY, gradientX, gradientY] = [0, 0, 0, 0, 0, 0, 0];
   for (let position = 0; position < count; position++) {
@@ -127,6 +140,8 @@ function fitSegment(edges: EdgeMap, chain: number[], width: number): Segment {
   const angle = Math.atan2(2 * covariance, varianceX - varianceY) / 2;
   const sign = Math.cos(angle) * gradientY > Math.sin(angle) * gradientX ? 1 : -1;
   const magnitude = Math.hypot(gradientX, gradientY) / count;
+  const stepScale = STEP_DISTANCE / (magnitude * count);
+  const stepOffset = Math.round(gradientY * stepScale) * width + Math.round(gradientX * stepScale);
   return {
     x: sumX / count + 0.5,
     y: sumY / count + 0.5,
@@ -134,6 +149,7 @@ function fitSegment(edges: EdgeMap, chain: number[], width: number): Segment {
     directionY: sign * Math.sin(angle),
     length: Math.sqrt(12 * (varianceX + varianceY)),
     strength: magnitude / (magnitude + HALF_STRENGTH_MAGNITUDE),
+    step: measureStep(pixels, chain, stepOffset),
     hasPolarity: true,
   };
 }
@@ -148,7 +164,7 @@ export function findSegments(image: LumaImage): Segment[] {
   for (let position = 0; position < edgeIndices.length; position++) {
     if (!isEdge[edgeIndices[position]]) continue;
     const chain = growChain(edges, edgeIndices[position], neighborOffsets);
-    if (chain.length >= MINIMUM_PIXEL_COUNT) segments.push(fitSegment(edges, chain, width));
+    if (chain.length >= MINIMUM_PIXEL_COUNT) segments.push(fitSegment(edges, chain, image));
   }
   return segments;
 }
