@@ -3,8 +3,9 @@ import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react'
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import type { Camera, CameraCapabilities, ViewfinderProps } from '@/services/Camera';
+import type { Camera, ViewfinderProps } from '@/services/Camera';
 
+import { BASIC_CAPABILITIES, FULL_CAPABILITIES } from './fakeCameraCapabilities';
 import { createFakeCameraSession, getSceneName } from './fakeCameraSession';
 import type { FakeEnvironment } from './fakeEnvironment';
 import { createHeadlessCamera } from './headlessCamera';
@@ -13,36 +14,18 @@ import { detectSampleCodes } from './sampleCodes';
 
 const FRAME_INTERVAL_MS = 100;
 
-const BASIC_CAPABILITIES: CameraCapabilities = {
-  hasFlash: false,
-  hasTorch: false,
-  canFocus: true,
-  canLock: true,
-  canSwitchPosition: true,
-  zoomRange: { minimum: 1, maximum: 4 },
-  lensZoomFactors: [1],
-  exposureRange: { minimum: -2, maximum: 2 },
-  isoRange: null,
-  canSetWhiteBalance: false,
-};
-
-const FULL_CAPABILITIES: CameraCapabilities = {
-  ...BASIC_CAPABILITIES,
-  hasFlash: true,
-  hasTorch: true,
-  zoomRange: { minimum: 0.5, maximum: 10 },
-  lensZoomFactors: [0.5, 1, 3],
-  isoRange: { minimum: 50, maximum: 3200 },
-  canSetWhiteBalance: true,
-};
-
 function FakeViewfinder(props: ViewfinderProps & { environment: FakeEnvironment }) {
   const { ref, style, environment, configuration, position, isActive, zoom } = props;
   const { scenario } = environment;
   const sceneName = getSceneName(environment, props);
   const [sceneUri, setSceneUri] = useState<string>();
 
-  useImperativeHandle(ref, () => createFakeCameraSession(environment, { configuration, position }));
+  // As on a phone, a change of the outputs restarts the session, and a new callback does not.
+  const sessionKey = JSON.stringify([configuration, position, props.proSettings !== undefined]);
+  const createSession = () => createFakeCameraSession(environment, { configuration, position });
+  const [current, setCurrent] = useState(() => ({ sessionKey, session: createSession() }));
+  if (current.sessionKey !== sessionKey) setCurrent({ sessionKey, session: createSession() });
+  useImperativeHandle(ref, () => current.session, [current]);
 
   useEffect(() => {
     void renderScene(environment, sceneName).then(environment.createImageUri).then(setSceneUri);
@@ -66,7 +49,7 @@ function FakeViewfinder(props: ViewfinderProps & { environment: FakeEnvironment 
     reportStart();
     const timer = setInterval(() => emitFrame(), FRAME_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isActive, position, configuration.type]);
+  }, [isActive, sessionKey]);
 
   const zoomStyle = useAnimatedStyle(() => ({ transform: [{ scale: Math.max(1, zoom.get()) }] }));
   return (

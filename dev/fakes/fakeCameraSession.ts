@@ -1,9 +1,15 @@
+import { limitSize } from '@/domain/geometry';
+import { decodeImage } from '@/imaging/images';
 import type { CameraConfiguration, CameraPosition, CameraSession } from '@/services/Camera';
 
 import type { FakeEnvironment } from './fakeEnvironment';
 import { encodeFakeVideo } from './fakeVideo';
 import { renderScene } from './renderScene';
 import { simulateOutcome } from './scenario';
+
+const FRAME_SIDE = 800;
+/** Night locks the exposure, and its merge takes about 40 s a megapixel without a GPU. */
+const LOCKED_FRAME_SIDE = 320;
 
 export interface FakeCameraView {
   configuration: CameraConfiguration;
@@ -21,18 +27,26 @@ export function createFakeCameraSession(
 ): CameraSession {
   const { scenario, fileStorage } = environment;
   const scene = getSceneName(environment, view);
-  let sceneBytes: Promise<Uint8Array> | undefined;
+  const scenesBySide = new Map<number, Promise<Uint8Array>>();
+  let isLocked = false;
 
-  async function captureStill() {
+  async function captureJpeg(maximumSide: number) {
     await simulateOutcome(scenario.camera, 'camera');
-    const bytes = await (sceneBytes ??= renderScene(environment, scene));
+    const size = limitSize(environment.stillSize, maximumSide);
+    const rendering = scenesBySide.get(maximumSide) ?? renderScene(environment, scene, size);
+    scenesBySide.set(maximumSide, rendering);
+    const bytes = await rendering;
     const byteCount = scenario.camera === 'corrupt' ? bytes.length >> 1 : bytes.length;
     return { type: 'jpeg' as const, bytes: bytes.slice(0, byteCount), needsMirroring: false };
   }
 
   return {
-    capturePhoto: captureStill,
-    captureFrame: captureStill,
+    capturePhoto: () => captureJpeg(Infinity),
+    async captureFrame() {
+      const still = await captureJpeg(isLocked ? LOCKED_FRAME_SIDE : FRAME_SIDE);
+      const hasFrameOutput = view.configuration.type === 'photo';
+      return hasFrameOutput ? { type: 'frame', image: decodeImage(still.bytes) } : still;
+    },
     async startRecording(fileUri) {
       await simulateOutcome(scenario.camera, 'camera');
       const startMs = Date.now();
@@ -54,8 +68,8 @@ export function createFakeCameraSession(
       const finished = new Promise<void>((resolve) => (signalStop = resolve)).then(writeVideo);
       return { finished, stop: async () => signalStop() };
     },
-    focus: async () => undefined,
-    lockExposureAndFocus: async () => undefined,
-    unlockExposureAndFocus: async () => undefined,
+    focus: async () => void (isLocked = false),
+    lockExposureAndFocus: async () => void (isLocked = true),
+    unlockExposureAndFocus: async () => void (isLocked = false),
   };
 }

@@ -1,110 +1,74 @@
-import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { createCaptureContext } from '@/application/capture/captureContext';
-import { requireCaptureCapacity, savePhoto } from '@/application/capture/saveStill';
-import { CameraErrorState, CameraGate } from '@/components/CameraGate';
-import { IconButton } from '@/components/IconButton';
-import { LiveWatermark } from '@/components/LiveWatermark';
+import { CameraGate } from '@/components/CameraGate';
+import { NoteSheet } from '@/components/NoteSheet';
 import { Screen } from '@/components/Screen';
-import { ShutterButton } from '@/components/ShutterButton';
-import type { CameraSession } from '@/services/Camera';
-import { useAppContext } from '@/store/AppContextProvider';
-import { useAsyncAction } from '@/store/useAsyncAction';
-import { useCaptureLocation } from '@/store/useCaptureLocation';
-import { useIsScreenVisible } from '@/store/useIsForeground';
-import { useSettings, useUpdateSettings } from '@/store/usePreferences';
-import { spacing } from '@/theme';
+import { useBackButton } from '@/components/useBackButton';
+import type { InterfaceRotation } from '@/services/Camera';
 
-import { GalleryButton } from './GalleryButton';
+import { BottomControls } from './BottomControls';
+import { CameraStage } from './CameraStage';
+import { RotationContext } from './RotatingView';
+import { TopBar } from './TopBar';
+import { useBriefLabel } from './useBriefLabel';
+import {
+  CameraControllerContext,
+  selectIsEngaged,
+  useCameraController,
+  useCameraControls,
+  useCameraState,
+  useNewCameraController,
+} from './useCamera';
 
-export function CameraScreen() {
-  const context = useAppContext();
-  const { Viewfinder } = context.services.camera;
-  const settings = useSettings();
-  const updateSettings = useUpdateSettings();
-  const isVisible = useIsScreenVisible();
-  const session = useRef<CameraSession>(null);
+function CameraLayout() {
+  const { dispatch } = useCameraController();
+  const isNoteSheetOpen = useCameraState((state) => state.isNoteSheetOpen);
+  const isEngaged = useCameraState((state) => state.isVisible && selectIsEngaged(state));
+  const isPortraitMode = useCameraState((state) => state.mode === 'portrait');
+  const isPortraitAvailable = useCameraControls((controls) => controls.isPortraitAvailable);
   const zoom = useSharedValue(1);
-  const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
-  const action = useAsyncAction();
-  useCaptureLocation(isVisible);
+  const [rotation, setRotation] = useState<InterfaceRotation>(0);
+  const [briefLabel, showBriefLabel] = useBriefLabel();
+  useBackButton(isEngaged, () => dispatch({ type: 'cancelRequested' }));
 
-  const takePhoto = async () => {
-    await requireCaptureCapacity(context);
-    if (!session.current) return;
-    const captureContext = createCaptureContext(context, 'photo');
-    const options = { flash: 'off', playsSound: settings.shutterSound } as const;
-    const still = await session.current.capturePhoto(options);
-    const capture = await savePhoto(context, still, captureContext);
-    if (capture.status === 'pending') router.push(`/review?ids=${capture.id}`);
-  };
+  useEffect(() => {
+    if (isPortraitMode && !isPortraitAvailable) dispatch({ type: 'modeSelected', mode: 'photo' });
+  }, [dispatch, isPortraitMode, isPortraitAvailable]);
 
   return (
-    <Screen variant="immersive">
-      <View style={styles.bar}>
-        <IconButton
-          label="Watermark"
-          icon="pricetag-outline"
-          isOn={settings.watermarkOn}
-          onPress={() => updateSettings({ watermarkOn: !settings.watermarkOn })}
-          onLongPress={() => router.push('/watermark')}
-        />
-        <IconButton
-          label="Settings"
-          icon="settings-outline"
-          onPress={() => router.navigate('/settings')}
-        />
-      </View>
+    <RotationContext value={rotation}>
+      <TopBar onChange={showBriefLabel} />
       <View style={styles.stage}>
         <CameraGate>
-          {status === 'failed' ? (
-            <CameraErrorState onRetry={() => setStatus('starting')} />
-          ) : (
-            <View style={styles.frame}>
-              <Viewfinder
-                ref={session}
-                style={StyleSheet.absoluteFill}
-                configuration={{ type: 'photo' }}
-                position="back"
-                isActive={isVisible}
-                isTorchOn={false}
-                zoom={zoom}
-                onReady={() => setStatus('ready')}
-                onError={() => setStatus('failed')}
-              />
-              <LiveWatermark isRunning={isVisible} rotation={0} />
-            </View>
-          )}
+          <CameraStage
+            zoom={zoom}
+            rotation={rotation}
+            briefLabel={briefLabel}
+            onRotationChange={setRotation}
+          />
         </CameraGate>
       </View>
-      <View style={styles.bar}>
-        <GalleryButton isSaving={action.isRunning} />
-        <ShutterButton
-          label="Take photo"
-          disabled={status !== 'ready'}
-          onPress={() => action.run(takePhoto, 'The photo couldn’t be saved. Try again.')}
-        />
-        <IconButton
-          label="Scanner"
-          icon="scan-outline"
-          isFilled
-          onPress={() => router.push('/scanner')}
-        />
-      </View>
-    </Screen>
+      <BottomControls zoom={zoom} />
+      {isNoteSheetOpen && (
+        <NoteSheet onClose={() => dispatch({ type: 'noteSheetToggled', isOpen: false })} />
+      )}
+    </RotationContext>
+  );
+}
+
+export function CameraScreen() {
+  const controller = useNewCameraController();
+  return (
+    <CameraControllerContext value={controller}>
+      <Screen variant="immersive">
+        <CameraLayout />
+      </Screen>
+    </CameraControllerContext>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    padding: spacing.md,
-  },
-  stage: { flex: 1, justifyContent: 'center' },
-  frame: { aspectRatio: 3 / 4, maxHeight: '100%' },
+  stage: { flex: 1 },
 });

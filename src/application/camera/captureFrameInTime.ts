@@ -1,0 +1,20 @@
+import { rejectAfterTimeout } from '@/domain/async';
+import type { StillSource } from '@/domain/still';
+import type { CameraSession } from '@/services/Camera';
+
+const FRAME_TIMEOUT_MS = 3000;
+
+function disposeSource(source: StillSource): void {
+  if (source.type === 'frame') source.image.dispose();
+}
+
+/** @throws `timeout`, and disposes a frame that arrives later. */
+export async function captureFrameInTime(session: CameraSession): Promise<StillSource> {
+  const source = session.captureFrame();
+  try {
+    return await rejectAfterTimeout(source, FRAME_TIMEOUT_MS);
+  } catch (error) {
+    source.then(disposeSource, () => undefined);
+    throw error;
+  }
+}

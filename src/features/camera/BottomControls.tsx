@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { IconButton } from '@/components/IconButton';
+import { isResting } from '@/domain/camera/cameraState';
+import { spacing, TOUCH_TARGET } from '@/theme';
+
+import { GalleryButton } from './GalleryButton';
+import { LensButtons } from './LensButtons';
+import { ModeStrip } from './ModeStrip';
+import { RotatingView } from './RotatingView';
+import { Shutter } from './Shutter';
+import {
+  selectIsEngaged,
+  useCameraController,
+  useCameraControls,
+  useCameraState,
+} from './useCamera';
+
+function SideButtons({ zoom }: { zoom: SharedValue<number> }) {
+  const controller = useCameraController();
+  const isFront = useCameraState((state) => state.position === 'front');
+  const canSwitchPosition = useCameraControls((values) => values.capabilities?.canSwitchPosition);
+
+  // Both would take the camera from a still that is being exposed.
+  const isCameraFree = () => isResting(controller.state.getState().phase);
+  const openScanner = () => {
+    if (isCameraFree()) router.push('/scanner');
+  };
+  const togglePosition = () => {
+    if (!isCameraFree()) return;
+    zoom.set(1);
+    controller.dispatch({ type: 'positionToggled' });
+  };
+  return (
+    <>
+      <RotatingView>
+        <IconButton label="Scanner" icon="scan-outline" isFilled onPress={openScanner} />
+      </RotatingView>
+      <RotatingView>
+        <IconButton
+          label={isFront ? 'Switch to the back camera' : 'Switch to the front camera'}
+          icon="sync-outline"
+          isFilled
+          disabled={!canSwitchPosition}
+          onPress={togglePosition}
+        />
+      </RotatingView>
+    </>
+  );
+}
+
+/** The rows keep their heights while their controls are put away, so the viewfinder never moves. */
+export function BottomControls({ zoom }: { zoom: SharedValue<number> }) {
+  const isEngaged = useCameraState(selectIsEngaged);
+  const isSaving = useCameraState((state) => state.runningSaveCount > 0);
+  const hasFailed = useCameraState((state) => state.sessionStatus === 'failed');
+  const capabilities = useCameraControls((values) => values.capabilities);
+  return (
+    <View style={styles.controls}>
+      <View style={styles.row}>
+        {capabilities && !hasFailed && <LensButtons zoom={zoom} capabilities={capabilities} />}
+      </View>
+      <View style={styles.row}>{!isEngaged && <ModeStrip />}</View>
+      <View style={styles.shutterRow}>
+        <View style={styles.side}>
+          {!isEngaged && (
+            <RotatingView>
+              <GalleryButton isSaving={isSaving} />
+            </RotatingView>
+          )}
+        </View>
+        <Shutter />
+        <View style={[styles.side, styles.end]}>{!isEngaged && <SideButtons zoom={zoom} />}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingBottom: spacing.sm, paddingTop: spacing.xs },
+  row: { height: TOUCH_TARGET },
+  shutterRow: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    paddingHorizontal: '6%',
+    paddingTop: spacing.xs,
+  },
+  side: { flex: 1, flexDirection: 'row', gap: 6 },
+  end: { justifyContent: 'flex-end' },
+});

@@ -1,0 +1,95 @@
+import {
+  captureScreen,
+  changeScenario,
+  expect,
+  openApp,
+  pressButton,
+  test,
+} from '../support/browser';
+
+const selectTab = (page, name) => page.getByRole('tab', { name }).first().click();
+const toggleSwitch = (page, name) => page.getByRole('switch', { name }).click();
+
+/** Stops the page's timers, so that a state that lasts a moment can be captured. */
+async function captureFrozenScreen(page, name) {
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    const heldCalls = [];
+    window.setTimeout = (callback, delayMs, ...rest) =>
+      delayMs >= 90 && delayMs <= 1000
+        ? heldCalls.push(callback)
+        : setTimeout(callback, delayMs, ...rest);
+    window.resumeTimers = () => {
+      window.setTimeout = setTimeout;
+      heldCalls.forEach((callback) => setTimeout(callback));
+    };
+  });
+  await captureScreen(page, name);
+  await page.evaluate(() => window.resumeTimers());
+}
+
+test('the modes and aids', async ({ page }) => {
+  await openApp(page, '/', { seed: 'pending' });
+  await toggleSwitch(page, 'Grid');
+  await toggleSwitch(page, 'Level');
+  await expect(page.getByText('Level on')).toBeHidden();
+  await captureScreen(page, 'camera-photo');
+
+  await changeScenario(page, { motion: 'tilted', scene: 'tourist-and-building' });
+  await toggleSwitch(page, 'Grid');
+  await selectTab(page, 'Portrait');
+  await captureScreen(page, 'camera-portrait-tilted');
+
+  await changeScenario(page, { motion: 'flat', scene: 'blue-periwinkle' });
+  await selectTab(page, 'Pro');
+  await captureScreen(page, 'camera-level-flat');
+
+  await toggleSwitch(page, 'Level');
+  await toggleSwitch(page, 'Watermark');
+  await page.getByRole('slider').click({ position: { x: 230, y: 20 } });
+  await page.getByRole('button', { name: 'Focus' }).click({ delay: 900 });
+  await expect(page.getByText('Exposure and focus locked')).toBeVisible();
+  await captureScreen(page, 'camera-pro-locked');
+
+  await pressButton(page, 'Switch to the front camera');
+  await selectTab(page, 'White balance');
+  await captureScreen(page, 'camera-pro-unavailable');
+});
+
+test('captures in progress', async ({ page }) => {
+  await openApp(page, '/', { scene: 'high-trestle-trail' });
+  await pressButton(page, 'Timer off');
+  await pressButton(page, 'Timer 3 seconds');
+  await pressButton(page, 'Take photo');
+  await expect(page.getByRole('timer', { name: 'Timer: 8' })).toBeVisible();
+  await captureFrozenScreen(page, 'camera-countdown');
+  await pressButton(page, 'Cancel timer');
+  await pressButton(page, 'Timer 10 seconds');
+
+  await selectTab(page, 'Night');
+  await pressButton(page, 'Take night photo');
+  await expect(page.getByText('Hold steady')).toBeVisible();
+  await captureFrozenScreen(page, 'camera-night');
+  await pressButton(page, 'Cancel');
+
+  await selectTab(page, 'Photo');
+  await page.getByRole('button', { name: 'Take photo' }).hover();
+  await page.mouse.down();
+  await expect(page.getByText(/^Burst · [3-9]/)).toBeVisible();
+  await captureFrozenScreen(page, 'camera-burst');
+});
+
+test('the permission and error states', async ({ page }) => {
+  await openApp(page, '/', { camera: 'denied' });
+  await expect(page.getByText('Jotlens needs the camera')).toBeVisible();
+  await captureScreen(page, 'camera-permission-request');
+  await pressButton(page, 'Continue');
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+  await captureScreen(page, 'camera-permission-denied');
+
+  await changeScenario(page, { camera: 'error' });
+  await pressButton(page, 'Settings');
+  await selectTab(page, 'Camera');
+  await expect(page.getByText('The camera stopped')).toBeVisible();
+  await captureScreen(page, 'camera-error');
+});
