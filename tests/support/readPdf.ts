@@ -3,7 +3,7 @@ import path from 'node:path';
 
 /** Parses with pdf.js. Returns `{ title, pages: [{ width, height, text, items, imageSizes }] }`. */
 export function readPdf(bytes: Uint8Array) {
-  const output = execFileSync(process.execPath, [path.join(__dirname, 'readPdf.mjs')], {
+  const output = execFileSync(process.execPath, [path.join(__dirname, 'printPdfContents.mjs')], {
     input: bytes,
     encoding: 'utf8',
   });
