@@ -9,7 +9,7 @@ import type { AppContext } from '../appContext';
 import type { CaptureContext } from '../capture/captureContext';
 import { saveStill } from '../capture/saveStill';
 import { mergeNightFrames } from './mergeNightFrames';
-import { takeNightFrames, type HoldRequest, type NightBurst } from './takeNightFrames';
+import { isAborted, takeNightFrames, type HoldRequest, type NightBurst } from './takeNightFrames';
 
 export interface NightRequest extends HoldRequest {
   captureContext: CaptureContext;
@@ -39,7 +39,7 @@ async function mergeBurst(
     earlierFrames,
     laterFrames,
     tones: ['lifted'],
-    signal: request.cancelSignal,
+    isAborted: () => isAborted(request),
     onProgress: (fraction) => request.onProgress?.({ phase: 'merging', fraction }),
   }).then(
     ([image]) => image,

@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { throwIfAborted } from '@/domain/async';
+import { createAppError } from '@/domain/errors';
 import { alignFrame, type Alignment } from '@/imaging/night/alignFrame';
 import { mergeFrames, type MergeInput } from '@/imaging/night/nightJobs';
 import type { ImageWorker } from '@/services/ImageWorker';
@@ -11,7 +11,8 @@ export interface MergeRequest {
   earlierFrames: SkImage[];
   laterFrames: SkImage[];
   tones: MergeInput['tones'];
-  signal?: AbortSignal;
+  /** Checked before each job. */
+  isAborted?: () => boolean;
   onProgress?: (fraction: number) => void;
 }
 
@@ -26,13 +27,16 @@ export async function mergeNightFrames(
   imageWorker: ImageWorker,
   request: MergeRequest,
 ): Promise<SkImage[]> {
-  const { reference, earlierFrames, laterFrames, tones, signal, onProgress } = request;
+  const { reference, earlierFrames, laterFrames, tones, isAborted, onProgress } = request;
+  const requireActive = () => {
+    if (isAborted?.()) throw createAppError('cancelled', 'The merge was aborted.');
+  };
   // Both sequences lead away from the reference, so that each flow predicts the next.
   const images = [...earlierFrames].reverse().concat(laterFrames);
   try {
     let previousFlow: Uint8Array | null = null;
     for (const [index, frame] of images.entries()) {
-      throwIfAborted(signal);
+      requireActive();
       if (index === earlierFrames.length) previousFlow = null;
       const input = { reference, frame, previousFlow };
       const alignment: Alignment = await imageWorker.run(alignFrame, input);
@@ -41,7 +45,7 @@ export async function mergeNightFrames(
       previousFlow = alignment.flow;
       onProgress?.((ALIGNMENT_SHARE * (index + 1)) / images.length);
     }
-    throwIfAborted(signal);
+    requireActive();
     return await imageWorker.run(mergeFrames, { reference, alignedFrames: images, tones });
   } finally {
     images.forEach((image) => image.dispose());

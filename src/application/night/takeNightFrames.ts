@@ -22,7 +22,7 @@ export interface HoldRequest {
   skipsLock?: boolean;
   /** Where exposure and focus are metered. The default is the centre. */
   focusPoint?: Point;
-  /** Ends the hold early, as when the screen loses focus. The frames taken so far are saved. */
+  /** An interruption, such as the app leaving the foreground: the sharpest frame is saved at once. */
   signal?: AbortSignal;
   /** The user cancelled: nothing is saved. */
   cancelSignal?: AbortSignal;
@@ -58,6 +58,10 @@ async function captureFrameInTime(session: CameraSession): Promise<StillSource> 
   }
 }
 
+export function isAborted(request: HoldRequest): boolean {
+  return Boolean(request.signal?.aborted || request.cancelSignal?.aborted);
+}
+
 async function streamFrames(
   request: HoldRequest,
   onFrame: (source: StillSource) => void,
@@ -67,7 +71,7 @@ async function streamFrames(
   for (let frameCount = 0; frameCount < MAX_NIGHT_FRAME_COUNT; frameCount++) {
     if (frameCount >= MIN_NIGHT_FRAME_COUNT && getElapsedMs() >= MAX_NIGHT_HOLD_MS) return;
     await waitForMs(frameCount * NIGHT_FRAME_INTERVAL_MS - getElapsedMs());
-    if (request.signal?.aborted || request.cancelSignal?.aborted) {
+    if (isAborted(request)) {
       throw createAppError('cancelled', `The hold was aborted after ${frameCount} frames.`);
     }
     onFrame(await captureFrameInTime(request.session));

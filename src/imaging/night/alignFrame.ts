@@ -17,7 +17,7 @@ import {
   TEXTURE_SHADER,
   WARP_SHADER,
 } from './alignmentShaders';
-import { fitCameraMotion } from './cameraMotion';
+import { fitCameraMotion, type CameraMotion, type FlowSample } from './cameraMotion';
 import { computeExposureGain } from './exposureGain';
 import { readFlowSamples, selectTexturedTiles, type TexturedTile } from './flowSamples';
 import { getGridSize } from './grid';
@@ -34,7 +34,7 @@ const LEVELS = [
   { scale: 8, tileSide: 4 },
 ];
 const COARSEST_INDEX = LEVELS.length - 1;
-const EXPOSURE_LEVEL_INDEX = 2;
+const EXPOSURE_LEVEL_INDEX = 1;
 
 /** The side of the area that shares one local flow, in analysis pixels. */
 const CELL_SIDE = 4;
@@ -131,55 +131,84 @@ function createFlowImage(flow: Uint8Array | null, grid: Size): SkImage {
   return createRgbaImage(zeroFlow, { width: 1, height: 1 });
 }
 
+function selectCellFlow(
+  context: ImagingContext,
+  images: { reference: SkImage; frame: SkImage; tileFlow: SkImage },
+  motion: CameraMotion,
+): SkImage {
+  const { reference, frame, tileFlow } = images;
+  return renderPass(context, {
+    source: CELL_FLOW_SHADER,
+    size: getGridSize(frame, CELL_SIDE),
+    inputs: [
+      [reference, 'linear'],
+      [frame, 'linear'],
+      [tileFlow, 'nearest'],
+    ],
+    uniforms: [CELL_SIDE, LEVELS[0].tileSide, ...motion, frame.width(), frame.height()],
+  });
+}
+
+function measureExposureGain(
+  reference: Reference,
+  pyramid: SkImage[],
+  samples: FlowSample[],
+): number[] {
+  const images = {
+    reference: readRgbaPixels(reference.pyramid[EXPOSURE_LEVEL_INDEX]),
+    frame: readRgbaPixels(pyramid[EXPOSURE_LEVEL_INDEX]),
+    size: getImageSize(pyramid[EXPOSURE_LEVEL_INDEX]),
+    flowScale: LEVELS[EXPOSURE_LEVEL_INDEX].scale,
+  };
+  return computeExposureGain(images, samples);
+}
+
+function warpFrame(
+  context: ImagingContext,
+  frame: SkImage,
+  warp: { cellFlow: SkImage; motion: CameraMotion; exposureGain: number[] },
+): SkImage {
+  const { cellFlow, motion, exposureGain } = warp;
+  const size = getImageSize(frame);
+  const cellsPerPixel = [cellFlow.width() / size.width, cellFlow.height() / size.height];
+  const flowScale = cellsPerPixel.map((density) => 1 / (density * CELL_SIDE));
+  const flowPerColumn = [motion[1], motion[4]].map((slope) => slope / cellFlow.width());
+  const flowPerRow = [motion[2], motion[5]].map((slope) => slope / cellFlow.height());
+  return renderPass(context, {
+    source: WARP_SHADER,
+    size,
+    inputs: [
+      [frame, 'cubic'],
+      [cellFlow, 'nearest'],
+    ],
+    uniforms: [size.width, size.height].concat(
+      flowScale,
+      cellsPerPixel,
+      flowPerColumn,
+      flowPerRow,
+      exposureGain,
+      1,
+    ),
+  });
+}
+
 /** The image job that resamples `frame` by the camera's motion and the local motion. */
 export function alignFrame(context: ImagingContext, input: AlignmentInput): Alignment {
-  const { frame, previousFlow } = input;
   return runWithDisposal((track) => {
     const reference = analyzeReference(context, input.reference, track);
-    const pyramid = buildPyramid(context, frame, track);
+    const pyramid = buildPyramid(context, input.frame, track);
     const grid = getGridSize(pyramid[0], LEVELS[0].tileSide);
-    const priorFlow = track(createFlowImage(previousFlow, grid));
+    const priorFlow = track(createFlowImage(input.previousFlow, grid));
     const tileFlow = track(estimateTileFlow(context, reference, pyramid, priorFlow));
 
     const flow = readRgbaPixels(tileFlow);
     const samples = readFlowSamples(flow, grid, reference.texturedTiles);
-    const analysisSize = getImageSize(pyramid[0]);
-    const cellFlow = renderPass(context, {
-      source: CELL_FLOW_SHADER,
-      size: getGridSize(pyramid[0], CELL_SIDE),
-      inputs: [
-        [reference.pyramid[0], 'linear'],
-        [pyramid[0], 'linear'],
-        [tileFlow, 'nearest'],
-      ],
-      uniforms: [CELL_SIDE, LEVELS[0].tileSide].concat(fitCameraMotion(samples), [
-        analysisSize.width,
-        analysisSize.height,
-      ]),
-    });
-    track(cellFlow);
+    const motion = fitCameraMotion(samples);
+    const images = { reference: reference.pyramid[0], frame: pyramid[0], tileFlow };
+    const cellFlow = track(selectCellFlow(context, images, motion));
+    const exposureGain = measureExposureGain(reference, pyramid, samples);
 
-    const exposureGain = computeExposureGain(
-      {
-        reference: readRgbaPixels(reference.pyramid[EXPOSURE_LEVEL_INDEX]),
-        frame: readRgbaPixels(pyramid[EXPOSURE_LEVEL_INDEX]),
-        size: getImageSize(pyramid[EXPOSURE_LEVEL_INDEX]),
-        flowScale: LEVELS[EXPOSURE_LEVEL_INDEX].scale,
-      },
-      samples,
-    );
-    const frameSize = [frame.width(), frame.height()];
-    const flowScale = [frame.width() / analysisSize.width, frame.height() / analysisSize.height];
-    const cellsPerPixel = flowScale.map((scale) => 1 / (scale * CELL_SIDE));
-    const warped = renderPass(context, {
-      source: WARP_SHADER,
-      size: getImageSize(frame),
-      inputs: [
-        [frame, 'cubic'],
-        [cellFlow, 'nearest'],
-      ],
-      uniforms: frameSize.concat(flowScale, cellsPerPixel, exposureGain, 1),
-    });
-    return { image: copyToRasterImage(track(warped)), flow };
+    const warped = track(warpFrame(context, input.frame, { cellFlow, motion, exposureGain }));
+    return { image: copyToRasterImage(warped), flow };
   });
 }

@@ -205,18 +205,26 @@ half4 main(float2 cell) {
   return encodeFlow(cameraFlow + best);
 }`;
 
-/** Resamples the frame into the reference's coordinates. It is transparent where it has no data. */
+/**
+ * Resamples the frame into the reference's coordinates, and is transparent where it has no data.
+ * Within a cell, the flow follows the camera's rotation.
+ */
 export const WARP_SHADER = `
 uniform shader frame;
 uniform shader cellFlow;
 uniform float2 frameSize;
 uniform float2 flowScale;
 uniform float2 cellsPerPixel;
+uniform float2 flowPerColumn;
+uniform float2 flowPerRow;
 uniform half4 exposureGain;
 ${FLOW_CODEC}
 
 half4 main(float2 position) {
-  float2 source = position + decodeFlow(cellFlow.eval(position * cellsPerPixel)) * flowScale;
+  float2 cell = position * cellsPerPixel;
+  float2 offset = fract(cell) - 0.5;
+  float2 flow = decodeFlow(cellFlow.eval(cell)) + flowPerColumn * offset.x + flowPerRow * offset.y;
+  float2 source = position + flow * flowScale;
   half coverage = half(source == clamp(source, float2(0.0), frameSize));
   return saturate(frame.eval(source) * exposureGain) * coverage;
 }`;

@@ -32,5 +32,6 @@ export function computeFrameWeights(pixels: Uint8Array, pointCount: number): num
   return contrasts
     .slice(1)
     .map((contrast) => contrast / contrasts[0])
-    .map((ratio) => clamp((ratio - BLURRED_CONTRAST) / (SHARP_CONTRAST - BLURRED_CONTRAST), 0, 1));
+    .map((ratio) => (ratio - BLURRED_CONTRAST) / (SHARP_CONTRAST - BLURRED_CONTRAST))
+    .map((sharpness) => clamp(sharpness, 0, 1) ** 2);
 }

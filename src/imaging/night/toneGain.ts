@@ -2,11 +2,11 @@
 
 import { clamp } from '@/domain/geometry';
 
-const TARGET_BRIGHTNESS = 0.42;
+const TARGET_BRIGHTNESS = 0.46;
 const MAX_GAIN = 3;
 
 /** Below 1, a dark scene stays darker than a bright one, so that night still looks like night. */
-const ADAPTATION = 0.75;
+const ADAPTATION = 0.8;
 
 /** Returns the shadow gain that moves the mean brightness of RGBA `pixels` towards the target. */
 export function computeToneGain(pixels: Uint8Array): number {
