@@ -11,6 +11,7 @@ import type { FakeEnvironment } from './fakeEnvironment';
 import { createHeadlessCamera } from './headlessCamera';
 import { renderScene } from './renderScene';
 import { detectSampleCodes } from './sampleCodes';
+import { createSampleFrame } from './samplePage';
 
 const FRAME_INTERVAL_MS = 100;
 
@@ -18,6 +19,7 @@ function FakeViewfinder(props: ViewfinderProps & { environment: FakeEnvironment 
   const { ref, style, environment, configuration, position, isActive, zoom } = props;
   const { scenario } = environment;
   const sceneName = getSceneName(environment, props);
+  const [sheet, setSheet] = useState(scenario.sheet);
   const [sceneUri, setSceneUri] = useState<string>();
 
   // As on a phone, a change of the outputs restarts the session, and a new callback does not.
@@ -29,7 +31,7 @@ function FakeViewfinder(props: ViewfinderProps & { environment: FakeEnvironment 
 
   useEffect(() => {
     void renderScene(environment, sceneName).then(environment.createImageUri).then(setSceneUri);
-  }, [environment, sceneName]);
+  }, [environment, sceneName, sheet]);
 
   const reportStart = useEffectEvent(() => {
     if (scenario.camera === 'error') return props.onError(new Error('Simulated camera failure.'));
@@ -40,7 +42,8 @@ function FakeViewfinder(props: ViewfinderProps & { environment: FakeEnvironment 
     if (configuration.type === 'code') {
       configuration.onCodesDetected(detectSampleCodes(scenario.code));
     } else if (configuration.type === 'document') {
-      const image = { pixels: new Uint8Array(48 * 64).fill(200), width: 48, height: 64 };
+      if (sheet !== scenario.sheet) setSheet(scenario.sheet);
+      const image = createSampleFrame(scenario.sheet);
       configuration.onFrameAnalyzed(configuration.detectPage(image), image);
     }
   });

@@ -26,15 +26,16 @@ export function createFakeCameraSession(
   view: FakeCameraView = { configuration: { type: 'photo' }, position: 'back' },
 ): CameraSession {
   const { scenario, fileStorage } = environment;
-  const scene = getSceneName(environment, view);
-  const scenesBySide = new Map<number, Promise<Uint8Array>>();
+  const renderings = new Map<string, Promise<Uint8Array>>();
   let isLocked = false;
 
   async function captureJpeg(maximumSide: number) {
     await simulateOutcome(scenario.camera, 'camera');
     const size = limitSize(environment.stillSize, maximumSide);
-    const rendering = scenesBySide.get(maximumSide) ?? renderScene(environment, scene, size);
-    scenesBySide.set(maximumSide, rendering);
+    const scene = getSceneName(environment, view);
+    const key = [scene, scenario.sheet, size.width].join();
+    const rendering = renderings.get(key) ?? renderScene(environment, scene, size);
+    renderings.set(key, rendering);
     const bytes = await rendering;
     const byteCount = scenario.camera === 'corrupt' ? bytes.length >> 1 : bytes.length;
     return { type: 'jpeg' as const, bytes: bytes.slice(0, byteCount), needsMirroring: false };
@@ -54,7 +55,7 @@ export function createFakeCameraSession(
         fileStorage.writeBytes(
           fileStorage.getPath(fileUri),
           encodeFakeVideo({
-            scene,
+            scene: getSceneName(environment, view),
             width: 1080,
             height: view.configuration.type === 'video' ? 1920 : 1440,
             durationMs: Date.now() - startMs,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { useSettings, useUpdateSettings } from '@/store/usePreferences';
-import { fixedColors, radius, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 const BLUR_OPTIONS = [
   { value: 'low', label: 'Low' },
@@ -30,13 +30,5 @@ export function BlurPicker() {
 }
 
 const styles = StyleSheet.create({
-  picker: {
-    alignItems: 'center',
-    backgroundColor: fixedColors.overlay,
-    borderRadius: radius.card,
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
-  },
+  picker: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
 });

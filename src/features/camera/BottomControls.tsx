@@ -7,7 +7,6 @@ import { isResting } from '@/domain/camera/cameraState';
 import { spacing, TOUCH_TARGET } from '@/theme';
 
 import { GalleryButton } from './GalleryButton';
-import { LensButtons } from './LensButtons';
 import { ModeStrip } from './ModeStrip';
 import { RotatingView } from './RotatingView';
 import { Shutter } from './Shutter';
@@ -55,13 +54,8 @@ function SideButtons({ zoom }: { zoom: SharedValue<number> }) {
 export function BottomControls({ zoom }: { zoom: SharedValue<number> }) {
   const isEngaged = useCameraState(selectIsEngaged);
   const isSaving = useCameraState((state) => state.runningSaveCount > 0);
-  const hasFailed = useCameraState((state) => state.sessionStatus === 'failed');
-  const capabilities = useCameraControls((values) => values.capabilities);
   return (
     <View style={styles.controls}>
-      <View style={styles.row}>
-        {capabilities && !hasFailed && <LensButtons zoom={zoom} capabilities={capabilities} />}
-      </View>
       <View style={styles.row}>{!isEngaged && <ModeStrip />}</View>
       <View style={styles.shutterRow}>
         <View style={styles.side}>
@@ -79,7 +73,7 @@ export function BottomControls({ zoom }: { zoom: SharedValue<number> }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingBottom: spacing.sm, paddingTop: spacing.xs },
+  controls: { paddingBottom: spacing.sm },
   row: { height: TOUCH_TARGET },
   shutterRow: {
     alignItems: 'center',

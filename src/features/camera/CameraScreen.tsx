@@ -10,6 +10,7 @@ import type { InterfaceRotation } from '@/services/Camera';
 
 import { BottomControls } from './BottomControls';
 import { CameraStage } from './CameraStage';
+import { OptionsRow } from './OptionsRow';
 import { RotationContext } from './RotatingView';
 import { TopBar } from './TopBar';
 import { useBriefLabel } from './useBriefLabel';
@@ -31,6 +32,7 @@ function CameraLayout() {
   const zoom = useSharedValue(1);
   const [rotation, setRotation] = useState<InterfaceRotation>(0);
   const [briefLabel, showBriefLabel] = useBriefLabel();
+  const [isProPanelOpen, setIsProPanelOpen] = useState(true);
   useBackButton(isEngaged, () => dispatch({ type: 'cancelRequested' }));
 
   useEffect(() => {
@@ -46,10 +48,16 @@ function CameraLayout() {
             zoom={zoom}
             rotation={rotation}
             briefLabel={briefLabel}
+            isProPanelOpen={isProPanelOpen}
             onRotationChange={setRotation}
           />
         </CameraGate>
       </View>
+      <OptionsRow
+        zoom={zoom}
+        isProPanelOpen={isProPanelOpen}
+        onProPanelToggle={setIsProPanelOpen}
+      />
       <BottomControls zoom={zoom} />
       {isNoteSheetOpen && (
         <NoteSheet onClose={() => dispatch({ type: 'noteSheetToggled', isOpen: false })} />

@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
-import { useShallow } from 'zustand/react/shallow';
 
-import { getAppliedProSettings } from '@/application/camera/cameraControls';
 import { CameraErrorState } from '@/components/CameraGate';
 import { LiveWatermark } from '@/components/LiveWatermark';
 import { useLayoutSize } from '@/components/useLayoutSize';
@@ -13,9 +11,8 @@ import { useServices } from '@/services/ServicesProvider';
 import { useCaptureLocation } from '@/store/useCaptureLocation';
 import { useIsScreenVisible } from '@/store/useIsForeground';
 import { useSettings } from '@/store/usePreferences';
-import { darkColors, spacing } from '@/theme';
+import { darkColors } from '@/theme';
 
-import { BlurPicker } from './BlurPicker';
 import { CaptureProgress } from './CaptureProgress';
 import { FramingGrid } from './FramingGrid';
 import { Level } from './Level';
@@ -24,6 +21,7 @@ import { ShutterFlash } from './ShutterFlash';
 import { StatusPills } from './StatusPills';
 import {
   selectIsEngaged,
+  useAppliedProSettings,
   useCameraController,
   useCameraControls,
   useCameraState,
@@ -37,6 +35,7 @@ interface CameraStageProps {
   zoom: SharedValue<number>;
   rotation: InterfaceRotation;
   briefLabel: string | null;
+  isProPanelOpen: boolean;
   onRotationChange: (rotation: InterfaceRotation) => void;
 }
 
@@ -45,7 +44,7 @@ function CameraPreview(props: Pick<CameraStageProps, 'zoom' | 'onRotationChange'
   const { dispatch, setSession, reportSessionStart } = useCameraController();
   const setup = useCameraState((state) => state.setup);
   const isTorchOn = useCameraControls((controls) => controls.isTorchOn);
-  const proSettings = useCameraControls(useShallow(getAppliedProSettings));
+  const proSettings = useAppliedProSettings();
   return (
     <Viewfinder
       ref={(session) => setSession(session)}
@@ -75,27 +74,18 @@ function FrameWatermark({ rotation }: { rotation: InterfaceRotation }) {
   return <LiveWatermark isRunning={isVisible && !isRecording} rotation={shownRotation} />;
 }
 
-function ModeOptions() {
-  const mode = useCameraState((state) => state.mode);
-  const isEngaged = useCameraState(selectIsEngaged);
-  const capabilities = useCameraControls((controls) => controls.capabilities);
-  const proSettings = useCameraControls(useShallow(getAppliedProSettings));
-  if (isEngaged || !capabilities) return null;
-  return (
-    <View style={styles.options}>
-      {mode === 'pro' && <ProPanel capabilities={capabilities} settings={proSettings} />}
-      {mode === 'portrait' && <BlurPicker />}
-    </View>
-  );
-}
-
 /** The viewfinder and all that lies over it. It is mounted only with camera access. */
-export function CameraStage({ zoom, rotation, briefLabel, onRotationChange }: CameraStageProps) {
+export function CameraStage(props: CameraStageProps) {
+  const { zoom, rotation, briefLabel, isProPanelOpen, onRotationChange } = props;
   const { dispatch } = useCameraController();
   const { gridOn, levelOn } = useSettings();
   const isVisible = useIsScreenVisible();
   const hasFailed = useCameraState((state) => state.sessionStatus === 'failed');
   const isVideo = useCameraState((state) => state.setup.configuration.type === 'video');
+  const isProModeAtRest = useCameraState(
+    (state) => state.mode === 'pro' && !selectIsEngaged(state),
+  );
+  const capabilities = useCameraControls((controls) => controls.capabilities);
   const [stageSize, handleLayout] = useLayoutSize();
   useCaptureLocation(isVisible);
 
@@ -122,7 +112,9 @@ export function CameraStage({ zoom, rotation, briefLabel, onRotationChange }: Ca
           <ShutterFlash />
         </View>
         <StatusPills briefLabel={briefLabel} />
-        <ModeOptions />
+        {isProPanelOpen && isProModeAtRest && capabilities && (
+          <ProPanel capabilities={capabilities} />
+        )}
         <CaptureProgress />
       </View>
     </View>
@@ -133,12 +125,4 @@ const styles = StyleSheet.create({
   stage: { flex: 1, justifyContent: 'center' },
   band: { alignItems: 'center' },
   frame: { backgroundColor: darkColors.inset, overflow: 'hidden' },
-  options: {
-    alignItems: 'center',
-    bottom: spacing.md,
-    left: spacing.md,
-    pointerEvents: 'box-none',
-    position: 'absolute',
-    right: spacing.md,
-  },
 });

@@ -15,13 +15,16 @@ import { RotatingView } from './RotatingView';
 interface LensButtonsProps {
   zoom: SharedValue<number>;
   capabilities: CameraCapabilities;
+  /** Shows only the active lens, and a tap selects the next one. */
+  isCompact: boolean;
 }
 
-export function LensButtons({ zoom, capabilities }: LensButtonsProps) {
+export function LensButtons({ zoom, capabilities, isCompact }: LensButtonsProps) {
   const { lensZoomFactors } = capabilities;
   const { minimum, maximum } = capabilities.zoomRange;
   const [shownZoom, setShownZoom] = useState(1);
   const activeLens = findActiveLens(lensZoomFactors, shownZoom);
+  const nextLens = lensZoomFactors.find((lens) => lens > activeLens) ?? lensZoomFactors[0];
 
   useEffect(() => zoom.set(clamp(zoom.get(), minimum, maximum)), [zoom, minimum, maximum]);
   useAnimatedReaction(
@@ -34,7 +37,7 @@ export function LensButtons({ zoom, capabilities }: LensButtonsProps) {
   return (
     <View role="radiogroup" aria-label="Zoom" style={styles.group}>
       <View style={styles.track} />
-      {lensZoomFactors.map((lens) => {
+      {(isCompact ? [activeLens] : lensZoomFactors).map((lens) => {
         const isActive = lens === activeLens;
         return (
           <Touchable
@@ -42,7 +45,9 @@ export function LensButtons({ zoom, capabilities }: LensButtonsProps) {
             label={`Zoom ${roundZoom(lens)}×`}
             role="radio"
             aria-checked={isActive}
-            onPress={() => zoom.set(withTiming(lens, { duration: ANIMATION_MS }))}
+            onPress={() =>
+              zoom.set(withTiming(isCompact ? nextLens : lens, { duration: ANIMATION_MS }))
+            }
             style={styles.target}
           >
             <RotatingView>
@@ -64,7 +69,7 @@ export function LensButtons({ zoom, capabilities }: LensButtonsProps) {
 }
 
 const styles = StyleSheet.create({
-  group: { alignSelf: 'center', flexDirection: 'row' },
+  group: { flexDirection: 'row' },
   track: {
     backgroundColor: darkColors.card,
     borderRadius: radius.full,
@@ -84,5 +89,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: 34,
   },
-  active: { backgroundColor: darkColors.page },
+  active: { backgroundColor: darkColors.accentTint },
 });

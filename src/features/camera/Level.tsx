@@ -9,7 +9,7 @@ import { fixedColors, shadows } from '@/theme';
 const LINE_LENGTH = 132;
 const MARK_LENGTH = 28;
 const MARK_GAP = 6;
-const CROSS_SIZE = 28;
+const CROSS_SIZE = 48;
 const THICKNESS = 2;
 const POINTS_PER_DEGREE = 4;
 

@@ -4,16 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatProValue, listProStops, type ProControl } from '@/domain/camera/proControls';
-import type { ProSettings } from '@/domain/capture';
 import type { CameraCapabilities } from '@/services/Camera';
 import { useServices } from '@/services/ServicesProvider';
 import { darkColors, radius, spacing, TOUCH_TARGET } from '@/theme';
 
 import { ProRuler } from './ProRuler';
-import { useCameraController } from './useCamera';
+import { useAppliedProSettings, useCameraController } from './useCamera';
 
 /** More opaque than a pill, so that the secondary text keeps its contrast over a bright scene. */
-const PANEL_COLOR = 'rgba(8, 17, 27, 0.86)';
+const PANEL_COLOR = 'rgba(8, 17, 27, 0.92)';
 
 const CONTROL_NAMES: Record<ProControl, { short: string; full: string }> = {
   ev: { short: 'EV', full: 'Exposure' },
@@ -22,13 +21,8 @@ const CONTROL_NAMES: Record<ProControl, { short: string; full: string }> = {
 };
 const CONTROLS = Object.keys(CONTROL_NAMES) as ProControl[];
 
-interface ProPanelProps {
-  capabilities: CameraCapabilities;
-  /** Already limited to `capabilities`. */
-  settings: ProSettings;
-}
-
-export function ProPanel({ capabilities, settings }: ProPanelProps) {
+export function ProPanel({ capabilities }: { capabilities: CameraCapabilities }) {
+  const settings = useAppliedProSettings();
   const { controls } = useCameraController();
   const { haptics } = useServices();
   const [selectedControl, setSelectedControl] = useState<ProControl>('ev');
@@ -40,10 +34,9 @@ export function ProPanel({ capabilities, settings }: ProPanelProps) {
     controls.setState({ proSettings: { ...proSettings, [selectedControl]: stops[index] } });
     haptics.play('selection');
   };
+  const isSupported = (control: ProControl) => listProStops(control, capabilities).length > 0;
   const formatControlValue = (control: ProControl) =>
-    listProStops(control, capabilities).length > 0
-      ? formatProValue(control, settings[control])
-      : 'Unavailable';
+    isSupported(control) ? formatProValue(control, settings[control]) : 'Unavailable';
 
   return (
     <View style={styles.panel}>
@@ -63,7 +56,7 @@ export function ProPanel({ capabilities, settings }: ProPanelProps) {
                 {CONTROL_NAMES[control].short}
               </Text>
               <Text
-                variant="button"
+                variant={isSupported(control) ? 'button' : 'secondary'}
                 color={isSelected ? 'accent' : 'text'}
                 isTabular
                 isCompact
@@ -97,11 +90,14 @@ export function ProPanel({ capabilities, settings }: ProPanelProps) {
 
 const styles = StyleSheet.create({
   panel: {
-    alignSelf: 'stretch',
     backgroundColor: PANEL_COLOR,
     borderRadius: radius.sheet - spacing.xs,
+    bottom: spacing.md,
+    left: spacing.md,
     padding: spacing.sm,
     paddingBottom: 0,
+    position: 'absolute',
+    right: spacing.md,
   },
   tabs: { flexDirection: 'row' },
   tab: {

@@ -31,7 +31,7 @@ function BarButton({ badge, ...rest }: BarButtonProps) {
     <RotatingView>
       <IconButton {...rest} />
       {badge && (
-        <View aria-hidden style={styles.badge}>
+        <View aria-hidden style={[styles.badge, rest.disabled && styles.disabled]}>
           <Text variant="caption" color="navy" allowFontScaling={false}>
             {badge}
           </Text>
@@ -178,4 +178,5 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: 0,
   },
+  disabled: { opacity: 0.4 },
 });

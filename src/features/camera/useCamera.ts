@@ -1,13 +1,15 @@
 import { router } from 'expo-router';
 import { createContext, use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import {
   createCameraController,
   type CameraController,
 } from '@/application/camera/cameraController';
-import type { CameraControls } from '@/application/camera/cameraControls';
+import { getAppliedProSettings, type CameraControls } from '@/application/camera/cameraControls';
 import { isResting, type CameraState } from '@/domain/camera/cameraState';
+import type { ProSettings } from '@/domain/capture';
 import { useAppContext } from '@/store/AppContextProvider';
 import { useSettings } from '@/store/usePreferences';
 import { useResolvedValue } from '@/store/useResolvedValue';
@@ -30,6 +32,10 @@ export function useCameraControls<Selection>(
   select: (controls: CameraControls) => Selection,
 ): Selection {
   return useStore(useCameraController().controls, select);
+}
+
+export function useAppliedProSettings(): ProSettings {
+  return useCameraControls(useShallow(getAppliedProSettings));
 }
 
 /** Whether a capture takes long enough to put the other controls away. A single still does not. */
