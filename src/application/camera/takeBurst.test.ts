@@ -1,7 +1,7 @@
 import { createFakeCameraSession } from '@dev/fakes/fakeCameraSession';
 import { trackSkiaObjects } from '@dev/node/trackSkiaObjects';
+import { createTestContext, getScenario } from '@tests/support/testContext';
 
-import { createTestContext, getScenario } from '../../../tests/support/testContext';
 import { MAX_QUEUED_STILL_COUNT } from '../capture/saveStill';
 import { takeBurst } from './takeBurst';
 
@@ -31,14 +31,13 @@ test('a burst takes 10 frames a second, each with its own time', async () => {
 });
 
 test('a burst stops at 30 frames and leaves no Skia object', async () => {
-  const tracker = trackSkiaObjects();
-  const { saves } = await startBurst();
-  const fontObjects = tracker.listLiveObjects();
+  let tracker;
+  const { saves } = await startBurst(() => (tracker = trackSkiaObjects()));
   await jest.advanceTimersByTimeAsync(10_000);
   tracker.stop();
 
   expect(await Promise.all(saves)).toHaveLength(30);
-  expect(tracker.listLiveObjects()).toEqual(fontObjects);
+  expect(tracker.listLiveObjects()).toEqual([]);
 });
 
 test('a burst stops below 200 MB and keeps its frames', async () => {
