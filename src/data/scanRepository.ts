@@ -43,6 +43,11 @@ export async function countScans(reader: Reader): Promise<number> {
   return (await reader.select<{ rowCount: number }>(sql))[0].rowCount;
 }
 
+/** Folded text needs no case folding, so GLOB serves, and it is faster than LIKE and `instr`. */
+function createContainsPattern(term: string): string {
+  return `*${term.replace(/[*?[]/g, '[$&]')}*`;
+}
+
 /** Returns the newest `limit` scans that match `filter`. */
 export function listScans(
   reader: Reader,
@@ -52,13 +57,17 @@ export function listScans(
   const terms = getSearchTerms(filter.query);
   const conditions = ['isDeleted = 0', 'type = coalesce(?, type)'];
   if (terms.length > 0) {
-    const termConditions = terms.map(() => 'instr(foldedText, ?)').join(' AND ');
+    const termConditions = terms.map(() => 'foldedText GLOB ?').join(' AND ');
     conditions.push(
       `EXISTS (SELECT 1 FROM scanSearchTexts WHERE scanId = scans.id AND ${termConditions})`,
     );
   }
   const clauses = `WHERE ${conditions.join(' AND ')} ORDER BY ${NEWEST_FIRST} LIMIT ?`;
-  return summaryTable.select(reader, clauses, [filter.type, ...terms, limit]);
+  return summaryTable.select(reader, clauses, [
+    filter.type,
+    ...terms.map(createContainsPattern),
+    limit,
+  ]);
 }
 
 /** `scanCount` counts the whole history, whatever the filter is. */

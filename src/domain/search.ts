@@ -45,5 +45,7 @@ export function foldText(text: string): string {
 
 /** Returns the distinct folded words of `query`. A match contains all of them, in any order. */
 export function getSearchTerms(query: string): string[] {
-  return [...new Set(foldText(query).split(' '))].filter(Boolean);
+  const terms = [...new Set(foldText(query).split(' '))].filter(Boolean);
+  // A longer word is rarer, so it rules a text out sooner.
+  return terms.sort((first, second) => second.length - first.length);
 }

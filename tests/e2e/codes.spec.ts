@@ -11,6 +11,8 @@ test('a scanned Wi-Fi code is found, deleted and restored', async ({ page }) => 
   expect(await page.evaluate(() => window.jotlensServices.system.state.clipboardText)).toBe(
     'granite-48-beam',
   );
+  await pressButton(page, 'Show password');
+  await expect(page.getByText('granite-48-beam', { exact: true })).toBeVisible();
   await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: 'Scan again' })).toBeVisible();
   await pressButton(page, 'Close');
@@ -26,6 +28,11 @@ test('a scanned Wi-Fi code is found, deleted and restored', async ({ page }) => 
   await expect(page.getByText('No scans yet')).toBeVisible();
   await pressButton(page, 'Undo');
   await expect(row).toBeVisible();
+
+  await row.click();
+  await pressButton(page, 'Delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByText('No scans yet')).toBeVisible();
 });
 
 test('scrolling the history loads older scans', async ({ page }) => {

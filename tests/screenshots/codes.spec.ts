@@ -62,7 +62,7 @@ test('the Code tab', async ({ page }) => {
   await captureScreen(page, 'scanner-code-repeated');
 
   await changeScenario(page, { code: 'none', camera: 'error' });
-  await pressButton(page, 'From photo');
+  await pressButton(page, 'Scan from a photo');
   await expect(page.getByText(/^No code found/)).toBeVisible();
   await captureScreen(page, 'scanner-code-error');
 });

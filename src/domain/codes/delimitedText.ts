@@ -25,9 +25,10 @@ export type DelimitedRecord = Map<string, string[]>;
 
 /**
  * Returns null unless `text` is `scheme`, a colon and at least one entry. A segment without a key
- * follows an unescaped semicolon, so it continues the previous value.
+ * follows an unescaped semicolon, so it continues the previous value. `keys` are recognized in any
+ * case, and other keys only in upper case.
  */
-export function parseRecord(text: string, scheme: string): DelimitedRecord | null {
+export function parseRecord(text: string, scheme: string, keys: string[]): DelimitedRecord | null {
   const prefix = new RegExp(`^${scheme}:`, 'i').exec(text);
   if (!prefix) return null;
   const record: DelimitedRecord = new Map();
@@ -37,8 +38,8 @@ export function parseRecord(text: string, scheme: string): DelimitedRecord | nul
     separators += ';';
     if (segment.trim() === '') continue;
     const entry = /^\s*([a-z][a-z0-9-]*):([^]*)$/i.exec(segment);
-    if (entry) {
-      const key = entry[1].toUpperCase();
+    const key = entry?.[1].toUpperCase() ?? '';
+    if (entry && (keys.includes(key) || segment.startsWith(key))) {
       values = record.get(key) ?? [];
       record.set(key, values);
       values.push(entry[2]);

@@ -26,7 +26,7 @@ export const parseMailto: FieldParser = (text) => {
 };
 
 export const parseMatmsg: FieldParser = (text) => {
-  const record = parseRecord(text, 'MATMSG');
+  const record = parseRecord(text, 'MATMSG', ['TO', 'SUB', 'BODY']);
   if (!record) return null;
   return rejectInvalidAddresses(
     createFields({

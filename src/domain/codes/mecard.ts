@@ -1,6 +1,8 @@
 import { parseRecord, readValues, splitUnescaped, unescapeValue } from './delimitedText';
 import { createFields, type FieldParser } from './payload';
 
+const KEYS = 'N ORG TITLE TEL TEL-AV EMAIL ADR URL NOTE MEMORY BDAY NICKNAME SOUND'.split(' ');
+
 function splitComponents(value: string): string[] {
   return splitUnescaped(value, ',;')
     .map((component) => unescapeValue(component).trim())
@@ -14,7 +16,7 @@ function formatName(value: string): string {
 }
 
 export const parseMecard: FieldParser = (text) => {
-  const record = parseRecord(text, 'MECARD');
+  const record = parseRecord(text, 'MECARD', KEYS);
   if (!record) return null;
   return createFields({
     name: record.get('N')?.map(formatName),

@@ -1,6 +1,7 @@
 import { parseRecord, splitUnescaped, unescapeValue, type DelimitedRecord } from './delimitedText';
 import { createFields, type FieldParser } from './payload';
 
+const KEYS = ['S', 'P', 'T', 'H', 'R', 'K', 'E', 'I', 'A', 'PH2'];
 const SECURITY_NAMES = new Map([
   ['NOPASS', 'None'],
   ['NONE', 'None'],
@@ -29,7 +30,7 @@ function isPasswordAmbiguous(record: DelimitedRecord): boolean {
 
 /** Hex values stay as written: `CAFE` is a name, and phones accept a hex key as a password. */
 export const parseWifi: FieldParser = (text) => {
-  const record = parseRecord(text, 'WIFI');
+  const record = parseRecord(text, 'WIFI', KEYS);
   if (!record) return null;
   const readValue = (key: string) => unquoteValue(record.get(key)?.[0] ?? '');
   if (readValue('S') === '' || isPasswordAmbiguous(record)) return null;

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -11,8 +12,9 @@ const LABEL = 'Search text and codes';
 export function SearchField(props: { value: string; onChange: (value: string) => void }) {
   const { value, onChange } = props;
   const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <Card style={styles.field}>
+    <Card style={[styles.field, isFocused && { borderColor: colors.accent }]}>
       <Icon name="search-outline" size={19} color="secondaryText" />
       <TextInput
         role="searchbox"
@@ -27,6 +29,8 @@ export function SearchField(props: { value: string; onChange: (value: string) =>
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={[styles.input, { color: colors.text }]}
       />
       {value !== '' && (
@@ -51,6 +55,7 @@ const styles = StyleSheet.create({
     fontSize: typography.body.fontSize,
     height: TOUCH_TARGET,
     minWidth: 0,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     paddingHorizontal: spacing.sm,
   },

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
 import { CameraGate } from '@/components/CameraGate';
 import { spacing } from '@/theme';
 
@@ -20,18 +19,13 @@ export function CodeScanner(props: ScannerTabProps) {
         </CameraGate>
       </View>
       <View style={styles.actions}>
-        <ButtonRow>
-          <Button
-            label="From photo"
-            icon="image-outline"
-            variant="secondary"
-            isBusy={scanning.isImporting}
-            onPress={scanning.importImage}
-          />
-          {scanning.codeInView === 'scanned' && (
-            <Button label="Scan again" icon="refresh" onPress={scanning.allowRescan} />
-          )}
-        </ButtonRow>
+        <Button
+          label="Scan from a photo"
+          icon="image-outline"
+          variant="secondary"
+          isBusy={scanning.isImporting}
+          onPress={scanning.importImage}
+        />
       </View>
     </>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { Button } from '@/components/Button';
 import { CameraErrorState } from '@/components/CameraGate';
 import { Pill } from '@/components/Pill';
 import { Touchable } from '@/components/Touchable';
@@ -66,11 +67,16 @@ export function CodeViewfinder(props: CodeViewfinderProps) {
         <View aria-live="polite">
           <Pill text={isInterrupted ? 'The camera is paused' : HINTS[scanning.codeInView]} />
         </View>
-        {maximumZoom > 1 && (
-          <Touchable label={`Zoom, ${zoomLabel}`} onPress={stepZoom}>
-            <Pill text={zoomLabel} style={styles.zoomPill} />
-          </Touchable>
-        )}
+        <View style={styles.controls}>
+          {scanning.codeInView === 'scanned' && (
+            <Button label="Scan again" icon="refresh" size="pill" onPress={scanning.allowRescan} />
+          )}
+          {maximumZoom > 1 && (
+            <Touchable label={`Zoom, ${zoomLabel}`} onPress={stepZoom}>
+              <Pill text={zoomLabel} style={styles.zoomPill} />
+            </Touchable>
+          )}
+        </View>
       </View>
     </GestureDetector>
   );
@@ -84,5 +90,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     padding: spacing.lg,
   },
+  controls: { flexDirection: 'row', gap: spacing.md },
   zoomPill: { justifyContent: 'center', minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
 });
