@@ -6,10 +6,12 @@ import type { Scenario } from './scenario';
 const GRAVITY = 9.81;
 
 function createSample(motion: Scenario['motion']): MotionSample {
-  const tiltRadians = motion === 'tilted' ? (5 * Math.PI) / 180 : 0;
-  const upright = { x: GRAVITY * Math.sin(tiltRadians), y: -GRAVITY * Math.cos(tiltRadians), z: 0 };
+  const tiltRadians = motion === 'tilted' || motion === 'flatTilted' ? (5 * Math.PI) / 180 : 0;
+  const x = GRAVITY * Math.sin(tiltRadians);
+  const downward = -GRAVITY * Math.cos(tiltRadians);
+  const isFlat = motion === 'flat' || motion === 'flatTilted';
   return {
-    gravity: motion === 'flat' ? { x: 0, y: 0, z: -GRAVITY } : upright,
+    gravity: isFlat ? { x, y: 0, z: downward } : { x, y: downward, z: 0 },
     rotationDegreesPerSecond: motion === 'shaking' ? 90 : 0.5,
   };
 }

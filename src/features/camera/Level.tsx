@@ -59,9 +59,9 @@ export function Level() {
     };
   });
 
-  const cross = (
+  const renderCross = (testID?: string) => (
     <>
-      <Animated.View testID="level-cross" style={[styles.crossRow, colorStyle]} />
+      <Animated.View testID={testID} style={[styles.crossRow, colorStyle]} />
       <Animated.View style={[styles.crossColumn, colorStyle]} />
     </>
   );
@@ -73,8 +73,10 @@ export function Level() {
       </Animated.View>
       <Animated.View testID="level-line" style={[styles.line, horizonStyle, colorStyle]} />
       <Animated.View testID="flat-level" style={[styles.layer, flatStyle]}>
-        {cross}
-        <Animated.View style={[styles.layer, bubbleStyle]}>{cross}</Animated.View>
+        {renderCross()}
+        <Animated.View style={[styles.layer, bubbleStyle]}>
+          {renderCross('level-cross')}
+        </Animated.View>
       </Animated.View>
     </View>
   );
