@@ -29,6 +29,8 @@ import { usePageCapture } from './usePageCapture';
 import { usePageTracking, type TrackingStatus } from './usePageTracking';
 import { useScanSession } from './useScanSession';
 
+type CameraState = 'starting' | 'ready' | 'interrupted' | 'failed';
+
 const FRAME_ASPECT = { width: 3, height: 4 };
 
 const HINTS: Record<TrackingStatus, string> = {
@@ -46,7 +48,7 @@ export function DocumentScanner({ isTorchOn, onTorchAvailabilityChange }: Scanne
   const isVisible = useIsScreenVisible();
   const cameraRef = useRef<CameraSession>(null);
   const zoom = useSharedValue(1);
-  const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
+  const [cameraState, setCameraState] = useState<CameraState>('starting');
   const [stageSize, handleStageLayout] = useLayoutSize();
 
   const session = useScanSession();
@@ -64,6 +66,7 @@ export function DocumentScanner({ isTorchOn, onTorchAvailabilityChange }: Scanne
 
   function getHint(): string {
     if (isFull) return `${MAX_PAGE_COUNT} pages is the limit`;
+    if (cameraState === 'interrupted') return 'The camera is paused';
     if (capture.isExposing) return 'Hold still';
     if (capture.isBusy) return 'Saving the page…';
     return HINTS[tracking.status];
@@ -99,7 +102,13 @@ export function DocumentScanner({ isTorchOn, onTorchAvailabilityChange }: Scanne
                 setCameraState('ready');
                 onTorchAvailabilityChange(hasTorch);
               }}
-              onError={() => setCameraState('failed')}
+              onError={() => {
+                setCameraState('failed');
+                onTorchAvailabilityChange(false);
+              }}
+              onInterruptionChange={(isInterrupted) =>
+                setCameraState(isInterrupted ? 'interrupted' : 'ready')
+              }
             />
             <LiveOutline outline={tracking.outline} size={frameSize} />
             <View style={styles.topOverlay}>

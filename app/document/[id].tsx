@@ -1,0 +1,1 @@
+export { DocumentResultScreen as default } from '@/features/document-result/DocumentResultScreen';

@@ -1,0 +1,1 @@
+export { CornerScreen as default } from '@/features/document-result/corners/CornerScreen';
