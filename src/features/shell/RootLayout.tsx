@@ -29,6 +29,8 @@ function Navigator() {
         <Stack.Screen name="viewer" options={IMMERSIVE_OPTIONS} />
         <Stack.Screen name="editor" options={IMMERSIVE_OPTIONS} />
         <Stack.Screen name="scanner" options={IMMERSIVE_OPTIONS} />
+        <Stack.Screen name="document/corners" options={IMMERSIVE_OPTIONS} />
+        <Stack.Screen name="document/page" options={IMMERSIVE_OPTIONS} />
       </Stack>
     </PortalHost>
   );
