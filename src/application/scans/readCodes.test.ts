@@ -45,6 +45,13 @@ test.each([
   expect(listFilePaths(context)).toEqual([]);
 });
 
+test('an oversized image is refused and leaves no file', async () => {
+  const context = await createTestContext({ picker: 'oversized', code: 'link' });
+
+  await expect(readCodesInPickedImage(context)).rejects.toThrow('[image_too_large]');
+  expect(listFilePaths(context)).toEqual([]);
+});
+
 test('a detection that never settles times out and leaves no file', async () => {
   const context = await createTestContext();
   const hasStarted = new Promise((resolve) => {

@@ -1,6 +1,7 @@
 import { rejectAfterTimeout } from '@/domain/async';
 import type { CodeFormat } from '@/domain/codeFormat';
 import { decodeBytes } from '@/domain/codes/charsets';
+import { requireSupportedSize } from '@/imaging/pageSource';
 import type { DetectedCode } from '@/services/CodeDetector';
 
 import type { AppContext } from '../appContext';
@@ -39,6 +40,7 @@ export async function readCodesInPickedImage(context: AppContext): Promise<ReadC
   try {
     const path = `${directory}/picked`;
     await fileStorage.moveFromUri(image.uri, path);
+    requireSupportedSize(image);
     const detection = codeDetector.detectInImage(fileStorage.getUri(path));
     return readCodes(await rejectAfterTimeout(detection, IMAGE_DETECTION_TIMEOUT_MS));
   } finally {

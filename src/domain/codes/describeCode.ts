@@ -29,7 +29,7 @@ const INVISIBLE_CHARACTERS =
 
 /** Where a Wi-Fi password may begin, in a malformed code, in plain text or inside a link. */
 const PASSWORD_START =
-  /(?:wi-?fi|wlan)\s*(?:[:;]|%3a|[stp]:)|;\s*p:|p:(?=[^]*;\s*[st]:)|password\s*[:=]/i;
+  /(?:wi-?fi|wlan)\s*(?:[:;]|%3a|[stp]:)|;\s*p:|p:(?=[^]{0,200};\s*[st]:)|password\s*[:=]/i;
 
 /** Writes characters that could hide or reorder text as `<U+202E>`. */
 export function escapeInvisibleCharacters(text: string): string {

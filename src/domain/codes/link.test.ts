@@ -1,3 +1,5 @@
+import { URL as NodeUrl } from 'node:url';
+
 import fc from 'fast-check';
 
 import { parseCode } from './parseCode';
@@ -50,7 +52,6 @@ test.each([
 test('another URL parser reads the shown host from any address that can be opened', () => {
   const token = fc.constantFrom(...'ab1.-@:/\\?#%[]|^ "\u0430ü。', '%2f', '%41', '.example');
   const address = fc.string({ unit: token, minLength: 1 }).map((text) => `https://${text}`);
-  const { URL: NodeUrl } = require('node:url');
 
   fc.assert(
     fc.property(address, (payload) => {
