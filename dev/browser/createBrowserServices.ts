@@ -5,6 +5,8 @@ import { Lora_400Regular_Italic } from '@expo-google-fonts/lora/400Regular_Itali
 import { Asset } from 'expo-asset';
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { waitForMs } from '@/domain/async';
+import type { ImageWorker } from '@/services/ImageWorker';
 import { createCpuImagingContext } from '@dev/fakes/createCpuImagingContext';
 import { createFakeServices, type FakeServices } from '@dev/fakes/createFakeServices';
 import { createFakeCamera } from '@dev/fakes/fakeCamera';
@@ -43,10 +45,16 @@ export async function createBrowserServices(scenario: Scenario): Promise<FakeSer
       FONT_ASSETS.map(async ([family, asset]) => ({ family, bytes: await loadAssetBytes(asset) })),
     ),
   ]);
+  const inlineWorker = createInlineImageWorker(createCpuImagingContext(fonts));
+  const imageWorker: ImageWorker = {
+    ...inlineWorker,
+    // Jobs block the page, so it gets the chance to paint before each one.
+    run: (job, input) => waitForMs(0).then(() => inlineWorker.run(job, input)),
+  };
   const environment = {
     scenario,
     fileStorage: createMemoryFileStorage(scenario, getObjectUrl),
-    imageWorker: createInlineImageWorker(createCpuImagingContext(fonts)),
+    imageWorker,
     stillSize: { width: 900, height: 1200 },
     createImageUri: getObjectUrl,
     loadScene: (name: string) => loadAssetBytes(sceneAssets(`./${name}.jpg`)),

@@ -15,6 +15,12 @@ export interface SampleCapture {
   fields?: Partial<Capture>;
 }
 
+export const PENDING_FIELDS = {
+  status: 'pending',
+  libraryStatus: 'queued',
+  libraryAssetId: null,
+} as const;
+
 const SAMPLE_SIZE = { width: 600, height: 800 };
 const SAMPLE_FIX = { latitude: 41.89021, longitude: 12.49223, accuracyMeters: 6, isMocked: false };
 

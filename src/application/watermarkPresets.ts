@@ -1,4 +1,9 @@
-import { deletePresetRow, listPresets, presetTable, writeActivePreset } from '@/data/presetRepository';
+import {
+  deletePresetRow,
+  listPresets,
+  presetTable,
+  writeActivePreset,
+} from '@/data/presetRepository';
 import { readSettings, writeSettings } from '@/data/settingsRepository';
 import type { Transaction } from '@/data/database';
 import { collapseWhitespace } from '@/domain/text';
@@ -12,7 +17,9 @@ const MAX_RECENT_NOTE_COUNT = 6;
 async function addRecentNote(transaction: Transaction, newNote: string): Promise<void> {
   const { recentNotes } = await readSettings(transaction);
   const uniqueNotes = new Set([newNote, ...recentNotes].filter((note) => note !== ''));
-  await writeSettings(transaction, { recentNotes: [...uniqueNotes].slice(0, MAX_RECENT_NOTE_COUNT) });
+  await writeSettings(transaction, {
+    recentNotes: [...uniqueNotes].slice(0, MAX_RECENT_NOTE_COUNT),
+  });
 }
 
 /** Creates or updates `preset` and makes it the active one. */

@@ -45,6 +45,15 @@ export async function findLatestCapture(reader: Reader): Promise<Capture | null>
   return capture ?? null;
 }
 
+export async function findLatestUnstampedPhoto(reader: Reader): Promise<Capture | null> {
+  const [capture] = await captureTable.select(
+    reader,
+    `WHERE status = 'kept' AND kind != 'video' AND watermarkText IS NULL AND NOT isEdit
+     ORDER BY createdAt DESC LIMIT 1`,
+  );
+  return capture ?? null;
+}
+
 const QUEUED_FOR_LIBRARY = "libraryStatus = 'queued' AND status = 'kept'";
 
 export async function listIdsQueuedForLibrary(reader: Reader): Promise<string[]> {

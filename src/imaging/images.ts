@@ -8,6 +8,7 @@ import {
   MipmapMode,
   Skia,
   type SkCanvas,
+  type SkData,
   type SkImage,
 } from '@shopify/react-native-skia';
 
@@ -16,6 +17,11 @@ import { scaleSize, type Size } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
 
 import { runWithDisposal } from './disposal';
+
+/** The native `Data.fromBytes` copies a view's whole buffer, so a partial view is copied first. */
+function createData(bytes: Uint8Array): SkData {
+  return Skia.Data.fromBytes(bytes.byteLength === bytes.buffer.byteLength ? bytes : bytes.slice());
+}
 
 export function getImageSize(image: SkImage): Size {
   return { width: image.width(), height: image.height() };
@@ -27,7 +33,7 @@ export function getImageSize(image: SkImage): Size {
  */
 export function decodeImage(bytes: Uint8Array): SkImage {
   return runWithDisposal((track) => {
-    const image = Skia.Image.MakeImageFromEncoded(track(Skia.Data.fromBytes(bytes)));
+    const image = Skia.Image.MakeImageFromEncoded(track(createData(bytes)));
     if (!image) throw createAppError('corrupt_image', `Cannot decode ${bytes.length} bytes.`);
     return image;
   });
@@ -95,7 +101,7 @@ export function createRgbaImage(pixels: Uint8Array, size: Size): SkImage {
         colorType: ColorType.RGBA_8888,
         alphaType: AlphaType.Unpremul,
       },
-      track(Skia.Data.fromBytes(pixels)),
+      track(createData(pixels)),
       size.width * 4,
     );
     if (!image) {
@@ -105,10 +111,19 @@ export function createRgbaImage(pixels: Uint8Array, size: Size): SkImage {
   });
 }
 
+function encodeImage(image: SkImage, format: ImageFormat, quality: number): Uint8Array {
+  // The native method returns null on failure, although its type says otherwise.
+  const bytes: Uint8Array | null = image.encodeToBytes(format, quality);
+  if (!bytes) {
+    throw createAppError('out_of_memory', `Cannot encode ${image.width()} × ${image.height()}.`);
+  }
+  return bytes;
+}
+
 export function encodeJpeg(image: SkImage, quality: number): Uint8Array {
-  return image.encodeToBytes(ImageFormat.JPEG, quality);
+  return encodeImage(image, ImageFormat.JPEG, quality);
 }
 
 export function encodePng(image: SkImage): Uint8Array {
-  return image.encodeToBytes(ImageFormat.PNG, 100);
+  return encodeImage(image, ImageFormat.PNG, 100);
 }

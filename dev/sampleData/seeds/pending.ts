@@ -1,7 +1,7 @@
 import type { AppContext } from '@/application/appContext';
 import type { FakeEnvironment } from '@dev/fakes/fakeEnvironment';
 
-import { saveSampleCapture } from '../saveSampleCapture';
+import { PENDING_FIELDS, saveSampleCapture } from '../saveSampleCapture';
 
 const SCENES = ['roman-colosseum', 'casa-mila', 'beacon-street-sunset'];
 
@@ -12,7 +12,7 @@ export async function seedData(context: AppContext, environment: FakeEnvironment
       scene,
       ageMinutes: (SCENES.length - index) / 10,
       note: 'Site A · north facade',
-      fields: { status: 'pending', libraryStatus: 'queued', libraryAssetId: null },
+      fields: PENDING_FIELDS,
     });
   }
 }
