@@ -1,6 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 import { updateLevel, type LevelReading, type LevelState } from '@/domain/camera/level';
 import { useServices } from '@/services/ServicesProvider';
@@ -32,12 +36,31 @@ function useLevelReading() {
   return reading;
 }
 
-/** A horizon line between two fixed marks; with the phone lying flat, two crosses to align. */
-export function Level() {
-  const reading = useLevelReading();
+interface StrokeProps {
+  reading: SharedValue<LevelReading | null>;
+  style: ViewStyle;
+  testID?: string;
+}
+
+function Stroke({ reading, style, testID }: StrokeProps) {
   const colorStyle = useAnimatedStyle(() => ({
     backgroundColor: reading.get()?.isLevel ? fixedColors.level : fixedColors.white,
   }));
+  return <Animated.View testID={testID} style={[styles.stroke, style, colorStyle]} />;
+}
+
+function Cross(props: Omit<StrokeProps, 'style'>) {
+  return (
+    <>
+      <Stroke {...props} style={styles.crossRow} />
+      <Stroke reading={props.reading} style={styles.crossColumn} />
+    </>
+  );
+}
+
+/** A horizon line between two fixed marks; with the phone lying flat, two crosses to align. */
+export function Level() {
+  const reading = useLevelReading();
   const horizonStyle = useAnimatedStyle(() => {
     const { isFlat = true, isLevel, horizonDegrees = 0, referenceDegrees } = reading.get() ?? {};
     const degrees = isLevel ? referenceDegrees : horizonDegrees;
@@ -59,30 +82,24 @@ export function Level() {
     };
   });
 
-  const renderCross = (testID?: string) => (
-    <>
-      <Animated.View testID={testID} style={[styles.crossRow, colorStyle]} />
-      <Animated.View style={[styles.crossColumn, colorStyle]} />
-    </>
-  );
   return (
     <View aria-hidden style={styles.layer}>
       <Animated.View style={[styles.marks, marksStyle]}>
-        <Animated.View style={[styles.mark, colorStyle]} />
-        <Animated.View style={[styles.mark, colorStyle]} />
+        <Stroke reading={reading} style={styles.mark} />
+        <Stroke reading={reading} style={styles.mark} />
       </Animated.View>
-      <Animated.View testID="level-line" style={[styles.line, horizonStyle, colorStyle]} />
+      <Animated.View testID="horizon" style={horizonStyle}>
+        <Stroke testID="horizon-line" reading={reading} style={styles.line} />
+      </Animated.View>
       <Animated.View testID="flat-level" style={[styles.layer, flatStyle]}>
-        {renderCross()}
+        <Cross reading={reading} />
         <Animated.View style={[styles.layer, bubbleStyle]}>
-          {renderCross('level-cross')}
+          <Cross testID="flat-level-cross" reading={reading} />
         </Animated.View>
       </Animated.View>
     </View>
   );
 }
-
-const stroke = { borderRadius: THICKNESS, boxShadow: shadows.thumb, height: THICKNESS } as const;
 
 const styles = StyleSheet.create({
   layer: {
@@ -91,9 +108,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  line: { ...stroke, position: 'absolute', width: LINE_LENGTH },
+  stroke: { borderRadius: THICKNESS, boxShadow: shadows.thumb, height: THICKNESS },
+  line: { width: LINE_LENGTH },
   marks: { flexDirection: 'row', gap: LINE_LENGTH + 2 * MARK_GAP, position: 'absolute' },
-  mark: { ...stroke, width: MARK_LENGTH },
-  crossRow: { ...stroke, position: 'absolute', width: CROSS_SIZE },
-  crossColumn: { ...stroke, height: CROSS_SIZE, position: 'absolute', width: THICKNESS },
+  mark: { width: MARK_LENGTH },
+  crossRow: { position: 'absolute', width: CROSS_SIZE },
+  crossColumn: { height: CROSS_SIZE, position: 'absolute', width: THICKNESS },
 });
