@@ -6,6 +6,7 @@ import { CameraGate } from '@/components/CameraGate';
 import { NoteSheet } from '@/components/NoteSheet';
 import { Screen } from '@/components/Screen';
 import { useBackButton } from '@/components/useBackButton';
+import { isResting } from '@/domain/camera/cameraState';
 import type { InterfaceRotation } from '@/services/Camera';
 
 import { BottomControls } from './BottomControls';
@@ -27,7 +28,9 @@ function CameraLayout() {
   const { dispatch } = useCameraController();
   const isNoteSheetOpen = useCameraState((state) => state.isNoteSheetOpen);
   const isEngaged = useCameraState((state) => state.isVisible && selectIsEngaged(state));
-  const isPortraitMode = useCameraState((state) => state.mode === 'portrait');
+  const isPortraitAtRest = useCameraState(
+    (state) => state.mode === 'portrait' && isResting(state.phase),
+  );
   const isPortraitAvailable = useCameraControls((controls) => controls.isPortraitAvailable);
   const zoom = useSharedValue(1);
   const [rotation, setRotation] = useState<InterfaceRotation>(0);
@@ -36,8 +39,8 @@ function CameraLayout() {
   useBackButton(isEngaged, () => dispatch({ type: 'cancelRequested' }));
 
   useEffect(() => {
-    if (isPortraitMode && !isPortraitAvailable) dispatch({ type: 'modeSelected', mode: 'photo' });
-  }, [dispatch, isPortraitMode, isPortraitAvailable]);
+    if (isPortraitAtRest && !isPortraitAvailable) dispatch({ type: 'modeSelected', mode: 'photo' });
+  }, [dispatch, isPortraitAtRest, isPortraitAvailable]);
 
   return (
     <RotationContext value={rotation}>
