@@ -17,10 +17,13 @@ import type { ScanItem } from './historyItems';
 const DOCUMENT_ICON = { name: 'document-text-outline', tone: 'accent' } as const;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-function getSubtitle({ payloadType, codeFormat, pageCount, preview }: ScanSummary): string {
+function getSubtitle(scan: ScanSummary): string {
+  const { payloadType, codeFormat, pageCount, preview, title } = scan;
   if (payloadType && codeFormat)
     return `${TYPE_LABELS[payloadType]} · ${FORMAT_LABELS[codeFormat]}`;
-  return [formatCount(pageCount, 'page'), preview].filter(Boolean).join(' · ');
+  // A document's default title is its first line, which the preview need not repeat.
+  const text = `${preview} `.startsWith(`${title} `) ? preview.slice(title.length + 1) : preview;
+  return [formatCount(pageCount, 'page'), text].filter(Boolean).join(' · ');
 }
 
 interface ScanRowProps {
