@@ -17,6 +17,10 @@ import type { PersonMask } from './personMask';
 const GUIDE_SIDE = 384;
 /** One joint bilateral pass for each radius, in pixels of the guide. */
 const FILTER_RADII = [7, 5, 3];
+/** Removes specks and steps from the filtered mask. */
+const SMOOTHING_RADIUS = 1.4;
+/** How far from the outline the colours of both sides are known. */
+const COLOR_RADIUS = 5.5;
 
 const JOINT_BILATERAL_SHADER = `
 uniform shader mask;
@@ -47,14 +51,14 @@ half4 main(float2 position) {
   return guide.eval(position) * half(1 - smoothstep(0.05, 0.3, abs(mask.eval(position).r - side)));
 }`;
 
-/** Spreads the opaque colours into nearby transparent pixels. Alpha is 0 beyond `RADIUS`. */
-const SPREAD_SHADER = `
+/** Averages the opaque colours within `radius`. Alpha is 0 where there are none. */
+const AVERAGE_SHADER = `
 uniform shader colors;
-const float RADIUS = 4.5;
+uniform float radius;
 
 half4 main(float2 position) {
   float4 sum = float4(0);
-  ${unrollTaps(getSpiralTaps(16), 'sum += colors.eval(position + TAP * RADIUS);')}
+  ${unrollTaps(getSpiralTaps(16), 'sum += colors.eval(position + TAP * radius);')}
   return half4(sum / max(sum.a, 1.5));
 }`;
 
@@ -85,7 +89,7 @@ half4 unmixColor(float3 color, float probability, float2 maskPosition) {
       (1 - smoothstep(0.15, 0.5, length(residual) / contrast));
   // The mask bounds the estimate, so that similar colours nearby do not become specks or holes.
   float estimate = clamp((share - 0.1) / 0.8, smoothstep(0.6, 0.95, probability),
-      smoothstep(0.15, 0.6, probability));
+      smoothstep(0.15, 0.5, probability));
   float alpha = mix(smoothstep(0.3, 0.7, probability), estimate, confidence);
 
   float3 unmixed = saturate(person + alpha * (color - mix(background, person, alpha)));
@@ -134,20 +138,26 @@ export function createMatte(
       }),
     );
 
-  const mask = FILTER_RADII.reduce(
+  const fittedMask = FILTER_RADII.reduce(
     (previous, radius) => filterMask(previous, JOINT_BILATERAL_SHADER, radius),
     track(resizeImage(context, track(createRgbaImage(personMask.pixels, GRID_SIZE)), size)),
   );
-  const spreadColors = (side: number) =>
+  const averageColors = (image: SkImage, radius: number) =>
     track(
       renderPass(context, {
-        source: SPREAD_SHADER,
+        source: AVERAGE_SHADER,
         size,
-        inputs: [[filterMask(mask, ONE_SIDE_SHADER, side), 'nearest']],
-        uniforms: [],
+        inputs: [[image, 'nearest']],
+        uniforms: [radius],
       }),
     );
-  return { region, mask, personColors: spreadColors(1), backgroundColors: spreadColors(0) };
+  const mask = averageColors(fittedMask, SMOOTHING_RADIUS);
+  return {
+    region,
+    mask,
+    personColors: averageColors(filterMask(mask, ONE_SIDE_SHADER, 1), COLOR_RADIUS),
+    backgroundColors: averageColors(filterMask(mask, ONE_SIDE_SHADER, 0), COLOR_RADIUS),
+  };
 }
 
 /** Draws the person of `photo` at full resolution, without the background. */
