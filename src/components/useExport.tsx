@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { UnreadableCaptureError } from '@/application/sharing/exportErrors';
 import type { ExportOptions } from '@/application/sharing/shareExport';
-import { showErrorToast, showToast } from '@/store/toastStore';
+import { hideToast, showErrorToast, showToast } from '@/store/toastStore';
 
 import { formatCaptureTitle } from './captures/captureLabels';
 import { ProgressSheet } from './ProgressSheet';
@@ -54,6 +54,7 @@ export function useExport(): ExportControl {
     const controller = new AbortController();
     const { signal } = controller;
     controllerRef.current = controller;
+    hideToast();
     const wasShared = await run({
       signal,
       onProgress(completedCount, totalCount) {

@@ -1,12 +1,24 @@
 import { expect, openApp, pressButton, test } from '../support/browser';
 import { readPdf } from '../support/readPdf';
 
-async function swipeLeft(page) {
-  await page.mouse.move(340, 400);
-  await page.mouse.down();
-  await page.mouse.move(40, 400, { steps: 10 });
-  await page.mouse.up();
+/** Moves one finger along each `[startX, endX]` path at the same time. */
+async function dragFingers(page, ...paths) {
+  const session = await page.context().newCDPSession(page);
+  const stepCount = 10;
+  for (let step = 0; step <= stepCount; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: paths.map(([startX, endX], id) => ({
+        id,
+        x: startX + ((endX - startX) * step) / stepCount,
+        y: 400,
+      })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
+
+const swipeLeft = (page) => dragFingers(page, [340, 40]);
 
 test('the stamped photos are sent as a searchable report', async ({ page }) => {
   await openApp(page, '/gallery', { seed: 'captures' });
@@ -47,6 +59,9 @@ test('the viewer zooms, swipes and deletes', async ({ page }) => {
   await expect.poll(getPhotoWidth).toBeCloseTo(390, 0);
   await swipeLeft(page);
   await expect(previousButton).toBeEnabled();
+
+  await dragFingers(page, [150, 60], [240, 330]);
+  await expect.poll(getPhotoWidth).toBeGreaterThan(600);
 
   await pressButton(page, 'Delete');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();

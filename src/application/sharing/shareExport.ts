@@ -28,13 +28,15 @@ export async function shareExport(
   writeFiles: (outputDirectory: string) => Promise<ExportedFile[]>,
   options: ExportOptions = {},
 ): Promise<void> {
-  const { fileStorage, sharing } = context.services;
+  const { fileStorage, sharing, system } = context.services;
   const previousDirectory = lastSharedDirectories.get(context);
   if (previousDirectory) await Promise.allSettled([fileStorage.remove(previousDirectory)]);
 
   const outputDirectory = await context.mediaStore.createTemporaryDirectory();
   try {
-    const files = await writeFiles(outputDirectory);
+    // The system suspends the app when the screen locks.
+    const releaseScreen = system.keepScreenAwake();
+    const files = await writeFiles(outputDirectory).finally(releaseScreen);
     throwIfAborted(options.signal);
     options.onPrepared?.();
     await sharing.shareFiles(

@@ -1,7 +1,7 @@
 import type { Capture } from '@/domain/capture';
 import { fitRect, type Point } from '@/domain/geometry';
 import { A4_SIZE, createPdfWriter, type PdfPage, type PdfWriter } from '@/export/pdf/pdfWriter';
-import { MAX_PHOTO_BYTE_COUNT, renderReportPhoto } from '@/imaging/report/renderReportPhoto';
+import { renderReportPhoto } from '@/imaging/report/renderReportPhoto';
 import {
   renderTextPanel,
   type PanelParagraph,
@@ -35,9 +35,16 @@ const FOOTER_TOP = A4_SIZE.height - MARGIN;
 /** Two entries fit below the heading of the first page. */
 const PHOTO_BOX = { width: 300, height: 320 };
 const CAPTION_WIDTH = CONTENT_WIDTH - PHOTO_BOX.width - GAP;
-const MAX_ENTRY_BYTE_COUNT = MAX_PHOTO_BYTE_COUNT * 1.25;
+const RULE_SIZE = { width: CONTENT_WIDTH, height: 0.5 };
+/** For a photo with its caption. With headings and footers, 60 entries stay below 15 MB. */
+const MAX_ENTRY_BYTE_COUNT = 240_000;
 
-const createEmptyPage = (): PdfPage => ({ size: A4_SIZE, images: [], textLines: [] });
+const createEmptyPage = (): Required<PdfPage> => ({
+  size: A4_SIZE,
+  images: [],
+  textLines: [],
+  rules: [],
+});
 
 function addPanel(page: PdfPage, panel: TextPanel, origin: Point): void {
   page.images.push({ bytes: panel.bytes, rect: { ...origin, ...panel.size } });
@@ -73,16 +80,20 @@ async function writeReport(
   }
 
   await exportEachCapture(captures, options, async (capture, index) => {
-    const path = capture.kind === 'video' ? capture.thumbnailUri : capture.localUri;
-    const photo = await imageWorker.run(renderReportPhoto, await fileStorage.readBytes(path));
     const coordinates = getExportedCoordinates(capture, options);
     const caption = await renderText(
       createCaptionText(capture, { index, count: captures.length }, coordinates),
       CAPTION_WIDTH,
     );
+    const path = capture.kind === 'video' ? capture.thumbnailUri : capture.localUri;
+    const photo = await imageWorker.run(renderReportPhoto, {
+      jpegBytes: await fileStorage.readBytes(path),
+      maximumByteCount: MAX_ENTRY_BYTE_COUNT - caption.bytes.length,
+    });
     const { width, height } = fitRect(photo.size, PHOTO_BOX);
     const entryHeight = Math.max(height, caption.size.height);
     if (top + entryHeight + GAP > FOOTER_TOP) await finishPage();
+    page.rules.push({ x: MARGIN, y: top - GAP / 2, ...RULE_SIZE });
     page.images.push({ bytes: photo.bytes, rect: { x: MARGIN, y: top, width, height } });
     addPanel(page, caption, { x: MARGIN + width + GAP, y: top });
     top += entryHeight + GAP;

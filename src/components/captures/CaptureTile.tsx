@@ -48,7 +48,10 @@ export function CaptureTile(props: CaptureTileProps) {
       {...handlers}
       style={[styles.tile, { backgroundColor: useColors().border }, style]}
     >
-      <StoredImage path={item.thumbnailUri} style={StyleSheet.absoluteFill} />
+      <StoredImage
+        path={item.thumbnailUri}
+        style={[StyleSheet.absoluteFill, item.watermarkPresetId !== null && styles.stampedImage]}
+      />
       <TileBadges item={item} />
       {selectionNumber ? (
         <View style={[styles.mark, styles.number]}>
@@ -65,6 +68,8 @@ export function CaptureTile(props: CaptureTileProps) {
 
 const styles = StyleSheet.create({
   tile: { aspectRatio: 1, flex: 1, overflow: 'hidden' },
+  // A centred crop would cut through a stamp at the bottom, just behind the badges.
+  stampedImage: { bottom: '-34%' },
   badges: {
     alignItems: 'center',
     backgroundColor: fixedColors.overlay,

@@ -14,7 +14,7 @@ import { formatSelection } from './captureLabels';
 
 const LIBRARY_MESSAGES = {
   library_refused: 'Nothing deleted: removing from your photo library wasn’t allowed.',
-  library_failed: 'Nothing deleted: your photo library didn’t respond. Try again.',
+  library_failed: 'Nothing deleted: removing from your photo library failed.',
 };
 
 interface DeleteSheetProps {
@@ -28,7 +28,7 @@ function formatWarning({ itemCount, libraryCount }: SelectionSummary): string {
   const uncopiedCount = itemCount - libraryCount;
   if (uncopiedCount === 0) return 'This can’t be undone.';
   const subject = itemCount === 1 ? 'It' : formatCount(uncopiedCount, 'item');
-  return `${subject} ${uncopiedCount === 1 ? 'is' : 'are'} only in Jotlens. This can’t be undone.`;
+  return `${subject} may exist only in Jotlens. This can’t be undone.`;
 }
 
 export function DeleteSheet({ ids, summary, onDeleted, onClose }: DeleteSheetProps) {

@@ -49,7 +49,7 @@ export function useCaptureActions(onDeleted?: (ids: string[]) => void): CaptureA
       closeSheet();
       void startExport({
         title: EXPORTS[format].title,
-        failureMessage: 'Sharing failed, and nothing was sent. Try again.',
+        failureMessage: 'Sharing failed. Nothing was sent.',
         run: (options) => EXPORTS[format].share(context, ids, { ...options, includesLocation }),
       });
     }

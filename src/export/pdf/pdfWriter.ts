@@ -24,6 +24,8 @@ export interface PdfPage {
   images: PdfImage[];
   /** In reading order. */
   textLines: PdfTextLine[];
+  /** Thin rectangles, filled in light grey. */
+  rules?: Rect[];
 }
 
 /** Await each call before the next. Nothing of a page stays in memory after `addPage`. */
@@ -36,6 +38,13 @@ export interface PdfWriter {
 const DEVICE_COLOR_SPACES: Record<number, string> = { 1: '/DeviceGray', 3: '/DeviceRGB' };
 /** The marker, the length, `ICC_PROFILE\0`, the chunk number and the chunk count. */
 const PROFILE_HEADER_BYTE_COUNT = 18;
+
+const FILL_RULE = '0.85 g 0 0 1 1 re f';
+
+/** Maps the unit square onto `rect`. A PDF's origin is the bottom left corner of the page. */
+function formatMatrix({ x, y, width, height }: Rect, pageSize: Size): string {
+  return formatNumbers(width, 0, 0, height, x, pageSize.height - y - height);
+}
 
 async function writeImage(objects: ObjectWriter, bytes: Uint8Array): Promise<string> {
   const { size, componentCount, colorProfileSegments } = parseJpeg(bytes);
@@ -68,14 +77,12 @@ export function createPdfWriter(sink: ByteSink, { title }: { title: string }): P
   const pages: string[] = [];
 
   return {
-    async addPage({ size, images, textLines }) {
+    async addPage({ size, images, textLines, rules = [] }) {
       const imageResources: string[] = [];
-      const operators: string[] = [];
+      const operators = rules.map((rect) => `q ${formatMatrix(rect, size)} cm ${FILL_RULE} Q`);
       for (const [index, { bytes, rect }] of images.entries()) {
-        const bottom = size.height - rect.y - rect.height;
-        const matrix = formatNumbers(rect.width, 0, 0, rect.height, rect.x, bottom);
         imageResources.push(`/Image${index} ${await writeImage(objects, bytes)}`);
-        operators.push(`q ${matrix} cm /Image${index} Do Q`);
+        operators.push(`q ${formatMatrix(rect, size)} cm /Image${index} Do Q`);
       }
       const textOperators = textLines.map((line) => textLayer.createOperators(line, size.height));
       const contents = await objects.writeStream('', [...operators, ...textOperators].join('\n'));

@@ -25,6 +25,21 @@ const MAX_CHARACTER_ID = 0xffff;
 /** The CMap format allows 100 mappings in a block. */
 const MAPPING_BLOCK_SIZE = 100;
 
+/** In line heights. Readers take a much wider gap for a column break, and reorder the words. */
+const MAX_SPACE_WIDTH = 0.3;
+
+/** Returns the horizontal scale at which `line` fills `rect`, and the `TJ` operand for a space. */
+function fitLine(line: string, rect: Rect): { stretch: number; spaceAdjustment: number } {
+  const characterCount = countCharacters(line);
+  const spaceCount = line.split(' ').length - 1;
+  const spaceWidth = Math.min(MAX_SPACE_WIDTH * rect.height, rect.width / characterCount);
+  const glyphWidth = (rect.width - spaceCount * spaceWidth) / (characterCount - spaceCount);
+  return {
+    stretch: glyphWidth / ((rect.height * GLYPH_ADVANCE) / UNITS_PER_EM),
+    spaceAdjustment: GLYPH_ADVANCE * (1 - spaceWidth / glyphWidth),
+  };
+}
+
 function createUnicodeMap(characterIds: Map<string, number>): string {
   const mappings = [...characterIds].map(
     ([character, id]) => `<${formatHexWord(id)}> <${formatUtf16Hex(character)}>`,
@@ -79,15 +94,21 @@ export function createTextLayer(objects: ObjectWriter): TextLayer {
     createOperators({ text, rect }, pageHeight) {
       const line = collapseWhitespace(text);
       if (line === '' || rect.width <= 0 || rect.height <= 0) return '';
-      const naturalWidth = (countCharacters(line) * rect.height * GLYPH_ADVANCE) / UNITS_PER_EM;
+      const { stretch, spaceAdjustment } = fitLine(line, rect);
+      const encodeSegment = (segment: string) =>
+        Array.from(segment, (character) =>
+          character === ' '
+            ? `${encodeCharacter(' ')}> ${formatNumbers(spaceAdjustment)} <`
+            : encodeCharacter(character),
+        ).join('');
       const baseline = pageHeight - rect.y - (rect.height * ASCENT) / UNITS_PER_EM;
       return [
         `BT 3 Tr /Text ${formatNumbers(rect.height)} Tf`,
-        `${formatNumbers((100 * rect.width) / naturalWidth)} Tz`,
+        `${formatNumbers(100 * stretch)} Tz`,
         `${formatNumbers(rect.x, baseline)} Td`,
         // A span for each direction keeps pdf.js from guessing one direction for a mixed line.
         ...splitIntoVisualSegments(line).map(
-          (segment) => `/Span BMC <${Array.from(segment, encodeCharacter).join('')}> Tj EMC`,
+          (segment) => `/Span BMC [<${encodeSegment(segment)}>] TJ EMC`,
         ),
         'ET',
       ].join(' ');

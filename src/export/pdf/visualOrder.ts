@@ -14,13 +14,18 @@ const LTR_SPAN_OR_CHARACTER = new RegExp(
   'gu',
 );
 
+/** Whether the first letter of `text` belongs to a right-to-left script. */
+export function isRightToLeft(text: string): boolean {
+  return STARTS_RIGHT_TO_LEFT.test(text);
+}
+
 function reverseRightToLeftText(text: string): string {
   return (text.match(LTR_SPAN_OR_CHARACTER) ?? []).reverse().join('');
 }
 
 /** Splits `line` where its direction changes, and returns the characters in visual order. */
 export function splitIntoVisualSegments(line: string): string[] {
-  if (STARTS_RIGHT_TO_LEFT.test(line)) return [reverseRightToLeftText(line)];
+  if (isRightToLeft(line)) return [reverseRightToLeftText(line)];
   return line
     .split(RTL_SPAN)
     .map((segment, index) => (index % 2 === 1 ? reverseRightToLeftText(segment) : segment))

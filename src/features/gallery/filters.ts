@@ -12,7 +12,7 @@ export const FILTER_OPTIONS: FilterOption[] = [
     filter: 'all',
     label: 'All',
     emptyTitle: 'Nothing captured yet',
-    emptyMessage: 'Photos and videos that you keep appear here.',
+    emptyMessage: 'The photos and videos that you keep will appear here.',
   },
   {
     filter: 'stamped',
@@ -24,7 +24,7 @@ export const FILTER_OPTIONS: FilterOption[] = [
     filter: 'videos',
     label: 'Videos',
     emptyTitle: 'No videos',
-    emptyMessage: 'Choose Video in the camera to record one.',
+    emptyMessage: 'Choose Video in the camera to record your first clip.',
   },
   {
     filter: 'bursts',

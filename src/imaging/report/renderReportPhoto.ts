@@ -13,10 +13,7 @@ export interface ReportPhoto {
   size: Size;
 }
 
-/** With its caption, an entry stays below 250 KB, so 60 of them fit in 15 MB. */
-export const MAX_PHOTO_BYTE_COUNT = 200_000;
-
-/** Tried in order until the photo fits. 1,280 pixels print at 280 dpi. */
+/** Tried in order until the photo fits. 1,280 pixels print at about 300 dpi. */
 const ENCODINGS = [
   { maximumSide: 1280, quality: 80 },
   { maximumSide: 1280, quality: 62 },
@@ -26,8 +23,11 @@ const ENCODINGS = [
 ];
 
 /** The image job that reduces a stored still to an upright JPEG with only its colour profile. */
-export function renderReportPhoto(context: ImagingContext, jpegBytes: Uint8Array): ReportPhoto {
-  const source = { type: 'jpeg', bytes: jpegBytes, needsMirroring: false } as const;
+export function renderReportPhoto(
+  context: ImagingContext,
+  input: { jpegBytes: Uint8Array; maximumByteCount: number },
+): ReportPhoto {
+  const source = { type: 'jpeg', bytes: input.jpegBytes, needsMirroring: false } as const;
   const { image, colorProfile } = decodeStill(context, source);
   const fullSize = getImageSize(image);
   const reduced = runWithDisposal((track) =>
@@ -45,7 +45,7 @@ export function renderReportPhoto(context: ImagingContext, jpegBytes: Uint8Array
     track(reduced);
     let photo = encodePhoto(ENCODINGS[0]);
     for (const encoding of ENCODINGS.slice(1)) {
-      if (photo.bytes.length > MAX_PHOTO_BYTE_COUNT) photo = encodePhoto(encoding);
+      if (photo.bytes.length > input.maximumByteCount) photo = encodePhoto(encoding);
     }
     return photo;
   });
