@@ -24,6 +24,9 @@ export interface AppContext {
   /** Serializes changes to the photo library. */
   libraryQueue: TaskQueue;
   libraryProblem: StoreApi<LibraryProblem>;
+  /** Serializes video exports: a phone has few hardware encoders. */
+  videoQueue: TaskQueue;
+  failedRecordingIds: StoreApi<string[]>;
 }
 
 /** Opens and migrates the database. A failure changes and erases nothing. */
@@ -42,6 +45,8 @@ export async function createAppContext(services: Services): Promise<AppContext> 
       saveQueue: createTaskQueue(),
       libraryQueue: createTaskQueue(),
       libraryProblem: createStore<LibraryProblem>(() => null),
+      videoQueue: createTaskQueue(),
+      failedRecordingIds: createStore<string[]>(() => []),
     };
   } catch (error) {
     await Promise.allSettled([connection.closeAsync()]);

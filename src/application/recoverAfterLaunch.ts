@@ -5,6 +5,7 @@ import { recoverCaptures } from './capture/recoverCaptures';
 import { resumeProcessing } from './documents/processPages';
 import { recoverLibraryCopies } from './library/syncPhotoLibrary';
 import { purgeDeletedScans } from './scans/deleteScans';
+import { recoverRecordings } from './video/exportRecording';
 
 async function removeOrphanFiles(context: AppContext): Promise<void> {
   await context.mediaStore.removeUnreferencedFiles(await listUnreferencedFiles(context.database));
@@ -16,8 +17,10 @@ async function removeOrphanFiles(context: AppContext): Promise<void> {
  * fails is repeated at the next launch.
  */
 export async function recoverAfterLaunch(context: AppContext): Promise<void> {
+  const captureRecovery = recoverCaptures(context);
   await Promise.allSettled([
-    recoverCaptures(context),
+    captureRecovery,
+    recoverRecordings(context, captureRecovery),
     removeOrphanFiles(context),
     recoverLibraryCopies(context),
     purgeDeletedScans(context),

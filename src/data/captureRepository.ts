@@ -73,9 +73,18 @@ export function markCapturesKept(transaction: Transaction, ids: string[]): Promi
   );
 }
 
-export function markInterruptedCopiesUnconfirmed(transaction: Transaction): Promise<number> {
+export function releaseForLibrary(transaction: Transaction, id: string): Promise<number> {
   return transaction.execute(
-    "UPDATE captures SET libraryStatus = 'unconfirmed' WHERE libraryStatus = 'copying'",
+    "UPDATE captures SET libraryStatus = 'queued' WHERE id = ? AND libraryStatus = 'awaiting_clip'",
+    [id],
+  );
+}
+
+/** Resolves the library statuses that only a running process can hold. */
+export function resetInterruptedLibraryStatuses(transaction: Transaction): Promise<number> {
+  return transaction.execute(
+    `UPDATE captures SET libraryStatus = iif(libraryStatus = 'copying', 'unconfirmed', 'queued')
+     WHERE libraryStatus IN ('copying', 'awaiting_clip')`,
   );
 }
 

@@ -14,6 +14,8 @@ export interface MediaStore {
   writeAtomically(path: string, bytes: Uint8Array): Promise<void>;
   /** Creates an empty directory that the caller removes, or else the next launch does. */
   createTemporaryDirectory(): Promise<string>;
+  /** Runs `body` with a new temporary directory, and removes the directory afterwards. */
+  runInTemporaryDirectory<Result>(body: (directory: string) => Promise<Result>): Promise<Result>;
   /** Removes the temporary files of earlier launches. */
   removeStaleTemporaryFiles(): Promise<void>;
   /** Removes journalled files. Never rejects: what remains is removed at the next launch. */
@@ -28,6 +30,12 @@ export function createMediaStore(
   // Each launch has its own directory, so recovery can run while new files are written.
   const launchId = createUuid();
   const createTemporaryPath = () => `${TEMPORARY_DIRECTORY}/${launchId}/${createUuid()}`;
+
+  async function createTemporaryDirectory(): Promise<string> {
+    const path = createTemporaryPath();
+    await fileStorage.createDirectory(path);
+    return path;
+  }
 
   return {
     async requireFreeSpace() {
@@ -49,10 +57,14 @@ export function createMediaStore(
         throw error;
       }
     },
-    async createTemporaryDirectory() {
-      const path = createTemporaryPath();
-      await fileStorage.createDirectory(path);
-      return path;
+    createTemporaryDirectory,
+    async runInTemporaryDirectory(body) {
+      const directory = await createTemporaryDirectory();
+      try {
+        return await body(directory);
+      } finally {
+        await Promise.allSettled([fileStorage.remove(directory)]);
+      }
     },
     async removeStaleTemporaryFiles() {
       for (const name of await fileStorage.listDirectory(TEMPORARY_DIRECTORY)) {

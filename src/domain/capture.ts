@@ -26,8 +26,11 @@ export const captureSchema = z.object({
   mode: z.enum(CAPTURE_MODES),
   /** `saving` journals a write in progress; only recovery reads such rows. */
   status: z.enum(['saving', 'pending', 'kept']),
-  /** `unconfirmed`: the process ended during the copy, so repeating it could duplicate it. */
-  libraryStatus: z.enum(['queued', 'copying', 'copied', 'unconfirmed']),
+  /**
+   * `awaiting_clip`: a motion photo's clip is not attached yet.
+   * `unconfirmed`: the process ended during the copy, so repeating it could duplicate it.
+   */
+  libraryStatus: z.enum(['awaiting_clip', 'queued', 'copying', 'copied', 'unconfirmed']),
   libraryAssetId: z.string().nullable(),
   /** The paired clip of a motion photo, where the library has no single-file format. */
   libraryClipAssetId: z.string().nullable(),

@@ -1,7 +1,8 @@
-import type { Capture, CaptureMode, ProSettings } from '@/domain/capture';
-import type { Coordinates, ResolvedLocation } from '@/domain/location';
+import type { CaptureMode, ProSettings } from '@/domain/capture';
+import type { ResolvedLocation } from '@/domain/location';
+import type { Stamp } from '@/domain/recording';
 import { getLocalTime, type ZonedTime } from '@/domain/time';
-import { createWatermark, createWatermarkText, type Watermark } from '@/domain/watermark';
+import { createWatermark, createWatermarkText } from '@/domain/watermark';
 import type { WatermarkPreset } from '@/domain/watermarkPreset';
 
 import type { AppContext } from '../appContext';
@@ -39,26 +40,6 @@ export function createCaptureContext(
       ? context.locationTracker.waitForLocation()
       : Promise.resolve(null),
   };
-}
-
-export type StampFields = Pick<
-  Capture,
-  | 'mode'
-  | 'createdAt'
-  | 'utcOffsetMinutes'
-  | 'latitude'
-  | 'longitude'
-  | 'watermarkPresetId'
-  | 'watermarkText'
-  | 'proSettings'
->;
-
-/** What a capture context puts into the pixels, the file's metadata and the row. */
-export interface Stamp {
-  watermark: Watermark | null;
-  /** Null unless Save location is on. */
-  coordinates: Coordinates | null;
-  fields: StampFields;
 }
 
 export function createStamp(

@@ -1,10 +1,10 @@
 import { captureTable } from '@/data/captureRepository';
 import type { Transaction } from '@/data/database';
 import type { Capture } from '@/domain/capture';
+import type { StampFields } from '@/domain/recording';
 
 import type { AppContext } from '../appContext';
 import { syncPhotoLibrary } from '../library/syncPhotoLibrary';
-import type { StampFields } from './captureContext';
 import { removeCaptures } from './removeCaptures';
 
 type RequiredFields = StampFields &
@@ -32,6 +32,8 @@ export interface StoreRequest {
   writeFiles: () => Promise<void>;
   /** Adds related rows in the capture's own transaction. */
   onInsert?: (transaction: Transaction, capture: Capture) => Promise<unknown>;
+  /** Runs in the transaction that makes the capture visible. */
+  onPublish?: (transaction: Transaction) => Promise<unknown>;
 }
 
 /**
@@ -39,16 +41,17 @@ export interface StoreRequest {
  * process end, `recoverCaptures` completes or removes the save.
  */
 export async function storeCapture(context: AppContext, request: StoreRequest): Promise<void> {
-  const { capture, writeFiles, onInsert } = request;
+  const { capture, writeFiles, onInsert, onPublish } = request;
   await context.database.write([], async (transaction) => {
     await captureTable.insert(transaction, { ...capture, status: 'saving' });
     await onInsert?.(transaction, capture);
   });
   try {
     await writeFiles();
-    await context.database.write(['captures'], (transaction) =>
-      captureTable.update(transaction, capture.id, { status: capture.status }),
-    );
+    await context.database.write(['captures'], async (transaction) => {
+      await captureTable.update(transaction, capture.id, { status: capture.status });
+      await onPublish?.(transaction);
+    });
   } catch (error) {
     await Promise.allSettled([removeCaptures(context, [capture.id])]);
     throw error;

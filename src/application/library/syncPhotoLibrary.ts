@@ -2,7 +2,7 @@ import {
   captureTable,
   findCapture,
   listIdsQueuedForLibrary,
-  markInterruptedCopiesUnconfirmed,
+  resetInterruptedLibraryStatuses,
 } from '@/data/captureRepository';
 import type { Capture } from '@/domain/capture';
 
@@ -71,6 +71,6 @@ export async function requestLibraryAccess(context: AppContext): Promise<void> {
 }
 
 export async function recoverLibraryCopies(context: AppContext): Promise<void> {
-  await context.database.write(['captures'], markInterruptedCopiesUnconfirmed);
+  await context.database.write(['captures'], resetInterruptedLibraryStatuses);
   await syncPhotoLibrary(context, { mayPrompt: false });
 }

@@ -2,11 +2,12 @@ import { useEffect } from 'react';
 
 import { syncPhotoLibrary } from '@/application/library/syncPhotoLibrary';
 import { revertRevokedLocationOptions } from '@/application/location/locationAccess';
+import { retryFailedRecordings } from '@/application/video/exportRecording';
 import { useAppContext } from '@/store/AppContextProvider';
 import { showErrorToast, showToast } from '@/store/toastStore';
 import { useIsForeground } from '@/store/useIsForeground';
 
-/** Reacts to permissions that the user changed in the system settings. */
+/** Reacts to changed permissions, and repeats the exports that the background interrupted. */
 export function useForegroundChecks(): void {
   const context = useAppContext();
   const isForeground = useIsForeground();
@@ -14,6 +15,7 @@ export function useForegroundChecks(): void {
   useEffect(() => {
     if (!isForeground) return;
     void syncPhotoLibrary(context, { mayPrompt: false });
+    void retryFailedRecordings(context);
     revertRevokedLocationOptions(context).then(
       (wereReverted) => {
         if (!wereReverted) return;
