@@ -50,7 +50,6 @@ function createBackdropColor(style: WatermarkStyle, alpha: number): Float32Array
 
 function layOutRows(fonts: FontSet, watermark: Watermark, width: number, track: Track): Row[] {
   const { content, style } = watermark;
-  const outline = { color: createBackdropColor(style, 0.9), offset: { x: 0, y: 0 }, blurRadius: 1 };
   const createRow = (text: string, font: typeof FONTS.line): Row => {
     const textStyle = {
       color: createColor(style.colorHex, style.opacity / 100),
@@ -58,7 +57,6 @@ function layOutRows(fonts: FontSet, watermark: Watermark, width: number, track: 
       fontStyle: { weight: font.weight },
       letterSpacing: font.letterSpacing,
       fontFeatures: [{ name: 'tnum', value: 1 }],
-      shadows: style.layout === 'memory' ? [outline, outline] : [],
     };
     const paragraph = track(createParagraph(fonts, text, textStyle, width));
     const size = { width: paragraph.getLongestLine(), height: paragraph.getHeight() };
@@ -102,6 +100,19 @@ function drawRow(canvas: SkCanvas, row: Row, x: number, y: number, opacity: numb
   row.sideParagraph.paint(canvas, divider.x + DIVIDER.width + DIVIDER.gap, sideY);
 }
 
+/** Starts a layer whose content gets a soft outline, for text that has no plate behind it. */
+function saveOutlinedLayer(
+  canvas: SkCanvas,
+  bounds: Rect,
+  color: Float32Array,
+  track: Track,
+): void {
+  const inner = track(Skia.ImageFilter.MakeDropShadow(0, 0, 0.6, 0.6, color, null));
+  const paint = track(Skia.Paint());
+  paint.setImageFilter(track(Skia.ImageFilter.MakeDropShadow(0, 0, 1, 1, color, inner)));
+  canvas.saveLayer(paint, bounds);
+}
+
 /**
  * Draws `watermark` on an upright frame of `size`. The layout depends only on the frame's aspect
  * ratio, so the viewfinder, the setup sample, stills and video overlays all agree.
@@ -128,9 +139,11 @@ export function drawWatermark(
     const isAtTop = style.position.startsWith('top');
     const y = isAtTop ? margin : size.height / pixelsPerUnit - margin - height;
 
-    canvas.save();
+    const saveCount = canvas.save();
     canvas.scale(pixelsPerUnit, pixelsPerUnit);
-    if (style.layout !== 'memory') {
+    if (style.layout === 'memory') {
+      saveOutlinedLayer(canvas, { x, y, width, height }, createBackdropColor(style, 1), track);
+    } else {
       const plateColor = createBackdropColor(style, 0.6);
       fillRoundedRect(canvas, { x, y, width, height }, PLATE_RADIUS, plateColor);
     }
@@ -140,6 +153,6 @@ export function drawWatermark(
       drawRow(canvas, row, rowX, rowY, style.opacity);
       rowY += row.height;
     }
-    canvas.restore();
+    canvas.restoreToCount(saveCount);
   });
 }
