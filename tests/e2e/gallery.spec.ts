@@ -69,3 +69,13 @@ test('the viewer zooms, swipes and deletes', async ({ page }) => {
   await pressButton(page, 'Back');
   await expect(page.getByText('11 items, all on this phone')).toBeVisible();
 });
+
+test('scrolling loads every page', async ({ page }) => {
+  await openApp(page, '/gallery', { seed: 'manyCaptures' });
+  await page.mouse.move(195, 400);
+  const oldestTile = page.getByRole('button', { name: 'Photo, Wed 1 Jan 2020, 00:00' });
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(oldestTile).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 60_000 });
+});

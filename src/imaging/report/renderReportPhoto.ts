@@ -36,7 +36,8 @@ export function renderReportPhoto(
   const encodePhoto = ({ maximumSide, quality }: (typeof ENCODINGS)[number]) =>
     runWithDisposal((track) => {
       const size = limitSize(fullSize, maximumSide);
-      const resized = track(resizeImage(context, reduced, size));
+      const resized =
+        size.width === reduced.width() ? reduced : track(resizeImage(context, reduced, size));
       const { imageSegments } = parseJpeg(encodeJpeg(resized, quality));
       return { bytes: assembleJpeg(colorProfile, imageSegments), size };
     });
