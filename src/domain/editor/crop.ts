@@ -114,3 +114,23 @@ export function rotateClockwise({ quarterTurns, crop, cropAspect }: Framing): Pa
     crop: { x: 1 - crop.y - crop.height, y: crop.x, width: crop.height, height: crop.width },
   };
 }
+
+/**
+ * Returns the corner near `point`, or null. `point` and `reach` are in the units of `frame`.
+ * The middle third of a small crop belongs to no corner, so that it can still be moved.
+ */
+export function findCropCorner(
+  crop: Rect,
+  frame: Size,
+  point: Point,
+  reach: number,
+): CropCorner | null {
+  const findEdge = (position: number, start: number, length: number) => {
+    const innerReach = Math.min(reach, length / 3);
+    if (position >= start - reach && position <= start + innerReach) return 0;
+    return position >= start + length - innerReach && position <= start + length + reach ? 1 : null;
+  };
+  const x = findEdge(point.x, crop.x * frame.width, crop.width * frame.width);
+  const y = findEdge(point.y, crop.y * frame.height, crop.height * frame.height);
+  return x === null || y === null ? null : { x, y };
+}

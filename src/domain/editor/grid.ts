@@ -1,7 +1,7 @@
 'worklet';
 
 import { clamp, fitRect, scaleSize, type Point, type Rect, type Size } from '../geometry';
-import type { EditSource, GridPhoto } from './recipe';
+import { toEditSource, type EditSource, type GridPhoto } from './recipe';
 
 export const MAX_GRID_ZOOM = 3;
 export const MAX_GRID_SIDE = 4096;
@@ -16,8 +16,8 @@ const TRACK_COUNTS: Record<number, [number, number]> = {
   6: [3, 2],
 };
 
-export function createGridPhoto({ id, width, height }: EditSource): GridPhoto {
-  return { source: { id, width, height }, zoom: 1, alignment: { x: 0.5, y: 0.5 } };
+export function createGridPhoto(source: EditSource): GridPhoto {
+  return { source: toEditSource(source), zoom: 1, alignment: { x: 0.5, y: 0.5 } };
 }
 
 /** Returns each cell in columns and rows. Of three photos, the first spans two of each. */

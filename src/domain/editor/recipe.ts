@@ -6,7 +6,7 @@ export type Template = (typeof TEMPLATES)[number];
 
 export const GRID_PHOTO_COUNTS = [2, 3, 4, 6];
 export const MAX_CAPTION_LENGTH = 60;
-export const MAX_STRAIGHTEN_DEGREES = 45;
+export const MAX_STRAIGHTEN_DEGREES = 20;
 
 export type CropAspect = 'free' | '1:1' | '4:3' | '3:4' | '16:9' | '9:16';
 
@@ -63,6 +63,7 @@ export const NEUTRAL_COLORS: ColorSettings = {
 export const FULL_CROP: Rect = { x: 0, y: 0, width: 1, height: 1 };
 
 export function toEditSource({ id, width, height }: EditSource): EditSource {
+  'worklet';
   return { id, width, height };
 }
 
@@ -89,4 +90,17 @@ export function listSourceIds(recipe: Recipe): string[] {
 /** Whether the output has a single source and all of it, including any watermark. */
 export function showsWholeSource({ template, straightenDegrees, crop }: Recipe): boolean {
   return template !== 'grid' && straightenDegrees === 0 && crop.width === 1 && crop.height === 1;
+}
+
+/** Returns what the comparison shows: the untouched photo, or a grid in its original colours. */
+export function getOriginalRecipe(recipe: Recipe): Recipe {
+  return recipe.template === 'grid'
+    ? { ...recipe, ...NEUTRAL_COLORS }
+    : createRecipe(recipe.source);
+}
+
+/** Returns what the crop tool shows: the whole frame, without a template. */
+export function getUncroppedRecipe(recipe: Recipe): Recipe {
+  'worklet';
+  return { ...recipe, crop: FULL_CROP, template: 'none' };
 }

@@ -1,0 +1,27 @@
+import type { AccessibilityProps } from 'react-native';
+
+import type { Point } from '@/domain/geometry';
+
+const DIRECTIONS: Record<string, Point> = {
+  'Move left': { x: -1, y: 0 },
+  'Move right': { x: 1, y: 0 },
+  'Move up': { x: 0, y: -1 },
+  'Move down': { x: 0, y: 1 },
+};
+const SCALE_STEP = 1.15;
+
+/** Returns the screen reader's alternative to dragging and resizing. */
+export function createNudgeActions(handlers: {
+  /** `direction` is a unit vector. */
+  onMove: (direction: Point) => void;
+  onScale: (scale: number) => void;
+}): AccessibilityProps {
+  const names = [...Object.keys(DIRECTIONS), 'Enlarge', 'Shrink'];
+  return {
+    accessibilityActions: names.map((name) => ({ name, label: name })),
+    onAccessibilityAction({ nativeEvent: { actionName } }) {
+      if (actionName in DIRECTIONS) handlers.onMove(DIRECTIONS[actionName]);
+      else handlers.onScale(actionName === 'Enlarge' ? SCALE_STEP : 1 / SCALE_STEP);
+    },
+  };
+}
