@@ -16,7 +16,8 @@ function holdTimersAtText(page, text) {
     const { setTimeout } = window;
     const heldCallbacks = [];
     window.setTimeout = (callback, delayMs, ...rest) => {
-      const isPacingTimer = delayMs >= 50 && delayMs <= 1000;
+      // A Night frame that is overdue has a negative delay.
+      const isPacingTimer = delayMs < 0 || (delayMs >= 50 && delayMs <= 1000);
       return isPacingTimer && document.body.innerText.includes(expectedText)
         ? -heldCallbacks.push(callback)
         : setTimeout(callback, delayMs, ...rest);
@@ -71,9 +72,9 @@ test('captures in progress', async ({ page }) => {
   await pressButton(page, 'Timer 10 seconds');
 
   await selectTab(page, 'Night');
-  await holdTimersAtText(page, 'Hold steady');
+  await holdTimersAtText(page, '1\nHold steady');
   await pressButton(page, 'Take night photo');
-  await expect(page.getByText('Hold steady')).toBeVisible();
+  await expect(page.getByRole('timer', { name: 'Hold steady' })).toHaveText('1');
   await captureScreen(page, 'camera-night');
   await pressButton(page, 'Cancel');
   await resumeTimers(page);
@@ -84,6 +85,25 @@ test('captures in progress', async ({ page }) => {
   await page.mouse.down();
   await expect(page.getByText(/^Burst · [45]/)).toBeVisible();
   await captureScreen(page, 'camera-burst');
+});
+
+test('video and motion photos', async ({ page }) => {
+  await openApp(page, '/', { scene: 'oakland-zoo-otters', microphone: 'denied', video: 'timeout' });
+  await selectTab(page, 'Video');
+  await expect(page.getByText(/Videos will have no sound/)).toBeVisible();
+  await captureScreen(page, 'camera-video-silent');
+
+  await toggleSwitch(page, 'Torch');
+  await pressButton(page, 'Start recording');
+  await expect(page.getByText(/Videos will have no sound/)).toBeHidden();
+  await expect(page.getByText('Torch on')).toBeHidden();
+  await captureScreen(page, 'camera-video-recording');
+
+  await pressButton(page, 'Stop recording');
+  await selectTab(page, 'Photo');
+  await toggleSwitch(page, 'Motion photo');
+  await expect(page.getByText('Processing…')).toBeVisible();
+  await captureScreen(page, 'camera-processing');
 });
 
 test('the permission and error states', async ({ page }) => {

@@ -18,7 +18,7 @@ const actions = fc.oneof(
   weigh(3, { type: 'shutterHeld' }, { type: 'shutterReleased' }, { type: 'cancelRequested' }),
   weigh(
     4,
-    ...CAPTURE_MODES.filter((mode) => mode !== 'video').map((mode) => ({
+    ...CAPTURE_MODES.map((mode) => ({
       type: 'modeSelected',
       mode,
     })),

@@ -84,3 +84,61 @@ test('a lock that the camera refuses is withdrawn with a notice', async () => {
   expect(controller.state.getState().lockPoint).toBeNull();
   expect(log.notices).toEqual([{ type: 'lockFailed' }]);
 });
+
+describe('video', () => {
+  async function startRecording(outcomes) {
+    const camera = await simulateCamera(outcomes);
+    await camera.sendEvent({ type: 'modeSelected', mode: 'video' });
+    await camera.sendEvent(PRESS, 2000);
+    return camera;
+  }
+
+  test.each([
+    PRESS,
+    HIDE,
+    { type: 'interruptionChanged', isInterrupted: true },
+    { type: 'sessionFailed' },
+  ])('$type ends the recording, keeps it and lets the screen sleep', async (event) => {
+    const { context, sendEvent } = await startRecording();
+    expect(context.services.system.state.wakeLockCount).toBe(1);
+    await sendEvent(event);
+
+    expect(await listPendingCaptures(context)).toMatchObject([{ kind: 'video', durationMs: 2000 }]);
+    expect(context.services.system.state.wakeLockCount).toBe(0);
+  });
+
+  test('low storage ends the recording and frees the shutter', async () => {
+    const { context, controller, log } = await startRecording();
+    getScenario(context).storage = 'low';
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(controller.state.getState().phase.type).toBe('idle');
+    expect(log.reviewedIds).toHaveLength(1);
+  });
+
+  test('a failed export is reported', async () => {
+    const { log, sendEvent } = await startRecording({ video: 'error' });
+    await sendEvent(PRESS);
+    expect(log.notices).toEqual([{ type: 'videoSaveFailed', error: expect.anything() }]);
+  });
+
+  test.each([
+    ['prompt', true, []],
+    ['denied', false, [{ type: 'microphoneDenied' }]],
+    ['blocked', false, [{ type: 'microphoneDenied' }]],
+  ])('the microphone outcome %s gives hasAudio %s', async (microphone, hasAudio, notices) => {
+    const { controller, log } = await startRecording({ microphone });
+    const { phase, setup } = controller.state.getState();
+    expect(phase.type).toBe('recording');
+    expect(setup.configuration).toMatchObject({ hasAudio });
+    expect(log.notices).toEqual(notices);
+  });
+
+  test('the torch is off after a mode switch', async () => {
+    const { controller, sendEvent } = await startRecording();
+    controller.controls.setState({ isTorchOn: true });
+    await sendEvent(PRESS);
+    await sendEvent({ type: 'modeSelected', mode: 'photo' });
+    expect(controller.controls.getState().isTorchOn).toBe(false);
+  });
+});

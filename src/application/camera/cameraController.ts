@@ -16,6 +16,7 @@ import type { CameraCapabilities, CameraSession } from '@/services/Camera';
 
 import type { AppContext } from '../appContext';
 import { isPortraitAvailable } from '../portrait/segmentationModel';
+import { startMotionBuffer, type MotionBuffer } from '../video/startMotionBuffer';
 import { INITIAL_CAMERA_CONTROLS, type CameraControls } from './cameraControls';
 import type { CameraNotice } from './cameraNotice';
 import { CAMERA_TIMEOUT_MS, OPERATIONS, type OperationScope } from './operations';
@@ -45,6 +46,7 @@ export function createCameraController(
   const state = createStore(() => INITIAL_CAMERA_STATE);
   const controls = createStore(() => INITIAL_CAMERA_CONTROLS);
   let session: CameraSession | null = null;
+  let motionBuffer: MotionBuffer | null = null;
   let aborters = { stop: new AbortController(), cancel: new AbortController() };
   let countdownTimer: ReturnType<typeof setTimeout> | undefined;
   let sessionTimer: ReturnType<typeof setTimeout> | undefined;
@@ -97,6 +99,7 @@ export function createCameraController(
         controls,
         stopSignal: aborters.stop.signal,
         cancelSignal: aborters.cancel.signal,
+        getMotionBuffer: () => motionBuffer,
         dispatch,
         notify: listener.onNotice,
         trackSave,
@@ -134,6 +137,9 @@ export function createCameraController(
   }
 
   async function stopMotionBuffer(): Promise<void> {
+    const stop = motionBuffer?.stop();
+    motionBuffer = null;
+    await stop;
     dispatch({ type: 'motionBufferStopped' });
   }
 
@@ -158,6 +164,7 @@ export function createCameraController(
       case 'checkMicrophone':
         return checkMicrophone(effect.mayPrompt);
       case 'startMotionBuffer':
+        motionBuffer = session && startMotionBuffer(context, session);
         return;
       case 'stopMotionBuffer':
         return stopMotionBuffer();

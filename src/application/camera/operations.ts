@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { rejectAfterTimeout } from '@/domain/async';
+import { rejectAfterTimeout, throwIfAborted } from '@/domain/async';
 import type { CameraEvent, CameraOperation, CameraState } from '@/domain/camera/cameraState';
 import type { Capture } from '@/domain/capture';
 import type { JpegStill } from '@/domain/still';
@@ -12,6 +12,8 @@ import { requireCaptureCapacity, savePhoto } from '../capture/saveStill';
 import { captureNight } from '../night/captureNight';
 import { savePortrait } from '../portrait/savePortrait';
 import { isPortraitAvailable } from '../portrait/segmentationModel';
+import type { MotionBuffer } from '../video/startMotionBuffer';
+import { startVideoRecording } from '../video/startVideoRecording';
 import { getAppliedFlash, getAppliedProSettings, type CameraControls } from './cameraControls';
 import type { CameraNotice } from './cameraNotice';
 import { takeBurst } from './takeBurst';
@@ -28,6 +30,7 @@ export interface OperationScope {
   controls: StoreApi<CameraControls>;
   stopSignal: AbortSignal;
   cancelSignal: AbortSignal;
+  getMotionBuffer(): MotionBuffer | null;
   dispatch(event: CameraEvent): void;
   notify(notice: CameraNotice): void;
   /** Follows a save in the background, so that the operation can end before it. */
@@ -60,9 +63,14 @@ async function runStill(scope: OperationScope): Promise<void> {
   context.services.haptics.play('impact');
 
   const still = await rejectAfterTimeout(photo, CAMERA_TIMEOUT_MS);
-  if (state.mode === 'portrait') {
+  const motionBuffer = scope.getMotionBuffer();
+  if (motionBuffer) {
+    scope.trackSave(motionBuffer.saveMotionPhoto(still, captureContext));
+  } else if (state.mode === 'portrait') {
     scope.trackSave(savePortraitStill(scope, still, captureContext));
-  } else scope.trackSave(savePhoto(context, still, captureContext));
+  } else {
+    scope.trackSave(savePhoto(context, still, captureContext));
+  }
 }
 
 /** The shutter waits for the merge, because two bursts of Night frames do not fit in memory. */
@@ -94,10 +102,34 @@ function runBurst(scope: OperationScope): Promise<void> {
   });
 }
 
+function waitForAbort(signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    if (signal.aborted) resolve();
+    else signal.addEventListener('abort', () => resolve());
+  });
+}
+
+async function runVideo(scope: OperationScope): Promise<void> {
+  const { context, session, stopSignal } = scope;
+  await context.mediaStore.requireFreeSpace();
+  throwIfAborted(stopSignal);
+  context.services.haptics.play('impact');
+  const recording = await startVideoRecording(
+    context,
+    session,
+    createCaptureContext(context, 'video'),
+  );
+  scope.trackSave(recording.saved, 'videoSaveFailed');
+  scope.dispatch({ type: 'recordingStarted', startMs: Date.now() });
+  const allowSleep = context.services.system.keepScreenAwake();
+  await Promise.race([recording.stopped, waitForAbort(stopSignal).then(recording.stop)]);
+  allowSleep();
+}
+
 /** Each settles when the shutter is free again, and no camera call can keep it from settling. */
 export const OPERATIONS: Record<CameraOperation, (scope: OperationScope) => Promise<void>> = {
   still: runStill,
   night: runNight,
   burst: runBurst,
-  video: () => Promise.reject(new Error('The mode video is not selectable.')),
+  video: runVideo,
 };

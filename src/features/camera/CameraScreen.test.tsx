@@ -3,6 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { updateSettings } from '@/application/preferences';
 import { listCapturesByStatus } from '@/data/captureRepository';
+import { decodeFakeVideo } from '@dev/fakes/fakeVideo';
 import { advanceTime, changeAppState, pressControl, renderApp } from '@tests/support/renderApp';
 import { createTestContext, getScenario } from '@tests/support/testContext';
 
@@ -169,4 +170,28 @@ test('Portrait is withdrawn when the model fails to load, and the photo is kept'
   expect(screen.queryByRole('tab', { name: 'Portrait' })).toBeNull();
   expect(screen.getByRole('tab', { name: 'Photo' })).toBeSelected();
   expect(await listKeptCaptures(context)).toHaveLength(1);
+});
+
+test('with the microphone denied, a video is recorded after a warning', async () => {
+  const context = await openCamera({ microphone: 'denied' });
+  await pressControl('Video', 'tab');
+  expect(screen.getByText(/Videos will have no sound/)).toBeOnTheScreen();
+  await pressControl('Start recording');
+  await advanceTime(3000);
+  expect(screen.getByText('0:03')).toBeOnTheScreen();
+  await pressControl('Stop recording');
+
+  const [video] = await listKeptCaptures(context);
+  const bytes = await context.services.fileStorage.readBytes(video.localUri);
+  expect(decodeFakeVideo(bytes)).toMatchObject({ hasAudio: false, hasOverlay: true });
+});
+
+test('the motion toggle starts from its default, and gives the photo a clip', async () => {
+  const context = await openCamera({}, { motionDefault: true });
+  expect(screen.getByRole('switch', { name: 'Motion photo' })).toBeChecked();
+  await advanceTime(2000);
+  await pressControl('Take photo');
+  expect(screen.getByText('Processing…')).toBeOnTheScreen();
+  await advanceTime(2000);
+  expect(await listKeptCaptures(context)).toMatchObject([{ kind: 'motion', durationMs: 3000 }]);
 });

@@ -30,8 +30,8 @@ function BarButton({ badge, ...rest }: BarButtonProps) {
   return (
     <RotatingView>
       <IconButton {...rest} />
-      {badge && (
-        <View aria-hidden style={[styles.badge, rest.disabled && styles.disabled]}>
+      {badge && !rest.disabled && (
+        <View aria-hidden style={styles.badge}>
           <Text variant="caption" color="navy" allowFontScaling={false}>
             {badge}
           </Text>
@@ -178,5 +178,4 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: 0,
   },
-  disabled: { opacity: 0.4 },
 });

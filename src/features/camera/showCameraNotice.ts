@@ -20,7 +20,10 @@ export function showCameraNotice(notice: CameraNotice, system: System): void {
     case 'saveFailed':
       return showErrorToast(notice.error, 'The photo couldn’t be saved. Try again.');
     case 'videoSaveFailed':
-      return showErrorToast(notice.error, 'The video couldn’t be finished yet.');
+      return showErrorToast(
+        notice.error,
+        'The video couldn’t be finished. Retry from the Gallery.',
+      );
     case 'nightSaved':
       return showMessage(getNightNotice(notice.outcome));
     case 'portraitSaved':

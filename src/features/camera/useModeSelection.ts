@@ -13,9 +13,7 @@ export function useModeSelection(swipeTestId: string) {
   const { haptics } = useServices();
   const mode = useCameraState((state) => state.mode);
   const isPortraitAvailable = useCameraControls((controls) => controls.isPortraitAvailable);
-  const modes = CAPTURE_MODES.filter(
-    (item) => item !== 'video' && (item !== 'portrait' || isPortraitAvailable),
-  );
+  const modes = CAPTURE_MODES.filter((item) => item !== 'portrait' || isPortraitAvailable);
 
   const selectMode = (nextMode: CaptureMode) => {
     controller.dispatch({ type: 'modeSelected', mode: nextMode });
