@@ -16,6 +16,8 @@ import type { CameraSession } from '@/services/Camera';
 import type { MotionSample } from '@/services/MotionSensor';
 import type { Services } from '@/services/Services';
 
+import { captureFrameInTime } from '../camera/captureFrameInTime';
+
 export interface HoldRequest {
   session: CameraSession;
   /** The user's own lock is in force, or the camera cannot lock. The lock is left as it is. */
@@ -35,8 +37,9 @@ export interface NightBurst {
   wasShaken: boolean;
 }
 
+type NightServices = Pick<Services, 'imageWorker' | 'motionSensor'>;
+
 const LOCK_TIMEOUT_MS = 1500;
-const FRAME_TIMEOUT_MS = 3000;
 const CENTER = { x: 0.5, y: 0.5 };
 
 /** A lock that fails or hangs does not prevent the photo: the merge rejects what differs. */
@@ -44,22 +47,17 @@ async function waitForLockChange(change: Promise<void>): Promise<void> {
   await Promise.allSettled([rejectAfterTimeout(change, LOCK_TIMEOUT_MS)]);
 }
 
-function disposeSource(source: StillSource): void {
-  if (source.type === 'frame') source.image.dispose();
-}
-
-async function captureFrameInTime(session: CameraSession): Promise<StillSource> {
-  const source = session.captureFrame();
-  try {
-    return await rejectAfterTimeout(source, FRAME_TIMEOUT_MS);
-  } catch (error) {
-    source.then(disposeSource, () => undefined);
-    throw error;
-  }
-}
-
 export function isAborted(request: HoldRequest): boolean {
   return Boolean(request.signal?.aborted || request.cancelSignal?.aborted);
+}
+
+/** The job leaves `source` intact, because the worker repeats a job that lost the GPU. */
+async function decodeFrame(services: NightServices, source: StillSource): Promise<NightFrame> {
+  try {
+    return await services.imageWorker.run(prepareFrame, source);
+  } finally {
+    if (source.type === 'frame') source.image.dispose();
+  }
 }
 
 async function streamFrames(
@@ -84,7 +82,7 @@ async function streamFrames(
  * @throws the cause when no usable frame was taken.
  */
 export async function takeNightFrames(
-  services: Pick<Services, 'imageWorker' | 'motionSensor'>,
+  services: NightServices,
   request: HoldRequest,
 ): Promise<NightBurst> {
   const { session, skipsLock, focusPoint = CENTER } = request;
@@ -102,7 +100,7 @@ export async function takeNightFrames(
   const recordError = (error: unknown) => void errors.push(error);
   const pendingFrames: Promise<NightFrame | undefined>[] = [];
   await streamFrames(request, (source) => {
-    pendingFrames.push(services.imageWorker.run(prepareFrame, source).catch(recordError));
+    pendingFrames.push(decodeFrame(services, source).catch(recordError));
   }).catch(recordError);
   unsubscribe();
   if (!skipsLock) await waitForLockChange(session.unlockExposureAndFocus());

@@ -38,11 +38,12 @@ export interface MergeInput {
 const MAX_MEAN_NOISE_FRACTION = 0.8;
 const NOISE_FRACTION_SAMPLE_SIDE = 16;
 
-/** The image job that decodes a frame and limits its size. Disposes a frame's own image. */
+/** The image job that decodes a frame and limits its size. The sender keeps `source`. */
 export function prepareFrame(context: ImagingContext, source: StillSource): NightFrame {
   return runWithDisposal((track) => {
     const decoded = decodeStill(context, source);
-    const size = limitSize(getImageSize(track(decoded.image)), NIGHT_MAX_SIDE);
+    if (source.type === 'jpeg') track(decoded.image);
+    const size = limitSize(getImageSize(decoded.image), NIGHT_MAX_SIDE);
     const isOversized = size.width < decoded.image.width();
     const image = isOversized ? track(resizeImage(context, decoded.image, size)) : decoded.image;
     return {
