@@ -2,7 +2,7 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Jotlens</title>
     <link rel="icon" href="data:," />
     <style>
@@ -17,6 +17,10 @@
         display: flex;
         justify-content: center;
         overflow: hidden;
+      }
+      /* The browser's own image drag would cancel pan gestures. */
+      img {
+        -webkit-user-drag: none;
       }
       #root {
         background: #08111b;

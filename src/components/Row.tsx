@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.xs,
   },
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   content: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     minHeight: BUTTON_HEIGHT,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     padding: spacing.md,
   },

@@ -81,6 +81,12 @@ test('mixed scripts and emoji all resolve to glyphs', () => {
   expect(paragraph.ref.unresolvedCodepoints()).toEqual([]);
 });
 
+test('the final full stop of a Hebrew note is at its left end', () => {
+  const paragraph = createParagraph(imagingContext.fonts, 'שלום.', { fontSize: 12 }, 300);
+
+  expect(paragraph.getRectsForRange(4, 5)[0].x).toBeLessThan(1);
+});
+
 test.each(['check_in', 'simple'])('white %s text over snow has a contrast of 4.5', (layout) => {
   const plateGreen = drawOnColor('white', { layout }).getRgb(18, 492)[1];
 

@@ -45,7 +45,27 @@ export function pressButton(page, name) {
   return page.getByRole('button', { name, exact: typeof name === 'string' }).click();
 }
 
+const devToolsSessions = new WeakMap();
+
+/** Gives the page the status bar and home indicator areas of a phone of that width. */
+async function applySafeArea(page, width) {
+  const session = devToolsSessions.get(page) ?? (await page.context().newCDPSession(page));
+  devToolsSessions.set(page, session);
+  const insets = width === 390 ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 };
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // The safe area library reads the insets at the end of a 50 ms CSS transition.
+  await page.evaluate(() =>
+    Promise.allSettled(
+      document
+        .getAnimations()
+        .filter((item) => item instanceof CSSTransition)
+        .map((item) => item.finished),
+    ),
+  );
+}
+
 async function applyVariant(page, { width, height, colorScheme }) {
+  await applySafeArea(page, width);
   await page.setViewportSize({ width, height });
   await page.emulateMedia({ colorScheme });
   await page.evaluate(async () => {

@@ -58,12 +58,18 @@ export function ReviewContent({ captures, isBusy, onDecide }: ReviewContentProps
       <ReviewStage captures={captures} selection={selection} />
       {!isSingle && <ReviewStrip captures={captures} selection={selection} />}
       <View style={styles.actions}>
-        <Button label="Discard" variant="secondary" onPress={() => setQuestion('discard')} />
+        <Button
+          label="Discard"
+          variant="secondary"
+          onPress={() => setQuestion('discard')}
+          style={styles.secondary}
+        />
         {shownCapture.kind !== 'video' && (
           <Button
             label="Edit"
             variant="secondary"
             onPress={() => router.push({ pathname: '/editor', params: { id: shownCapture.id } })}
+            style={styles.secondary}
           />
         )}
         <Button
@@ -104,6 +110,7 @@ export function ReviewContent({ captures, isBusy, onDecide }: ReviewContentProps
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.lg },
-  keep: { flexBasis: 110, flexGrow: 1, paddingHorizontal: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.md },
+  secondary: { paddingHorizontal: spacing.md },
+  keep: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

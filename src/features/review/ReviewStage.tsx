@@ -3,7 +3,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { CaptureMedia } from '@/components/CaptureMedia';
 import { Pill } from '@/components/Pill';
+import { useLayoutSize } from '@/components/useLayoutSize';
 import type { Capture } from '@/domain/capture';
+import { fitRect } from '@/domain/geometry';
 import { useIsScreenVisible } from '@/store/useIsForeground';
 import { spacing } from '@/theme';
 
@@ -16,6 +18,8 @@ export function ReviewStage(props: { captures: Capture[]; selection: ReviewSelec
   const { captures, selection } = props;
   const { shownCapture } = selection;
   const isVisible = useIsScreenVisible();
+  const [size, handleLayout] = useLayoutSize();
+  const frame = size && fitRect(shownCapture, size);
 
   const swipe = Gesture.Pan()
     .runOnJS(true)
@@ -28,10 +32,18 @@ export function ReviewStage(props: { captures: Capture[]; selection: ReviewSelec
 
   return (
     <GestureDetector gesture={swipe}>
-      <View style={styles.stage} collapsable={false}>
-        <CaptureMedia capture={shownCapture} isActive={isVisible} style={styles.stage} />
-        {selection.sharpestIds.has(shownCapture.id) && (
-          <Pill text="Sharpest" icon="sparkles" style={styles.pill} />
+      <View style={styles.stage} collapsable={false} onLayout={handleLayout}>
+        {frame && (
+          <View style={{ width: frame.width, height: frame.height }}>
+            <CaptureMedia
+              capture={shownCapture}
+              isActive={isVisible}
+              style={StyleSheet.absoluteFill}
+            />
+            {selection.sharpestIds.has(shownCapture.id) && (
+              <Pill text="Sharpest" icon="sparkles" style={styles.pill} />
+            )}
+          </View>
         )}
       </View>
     </GestureDetector>
@@ -39,6 +51,6 @@ export function ReviewStage(props: { captures: Capture[]; selection: ReviewSelec
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
+  stage: { alignItems: 'center', flex: 1, justifyContent: 'center' },
   pill: { left: spacing.md, position: 'absolute', top: spacing.md },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { StoredImage } from '@/components/StoredImage';
 import { useLayoutSize } from '@/components/useLayoutSize';
@@ -23,18 +23,23 @@ const EXAMPLE_LOCATION = {
   },
   placeName: 'Greenwich Park, London',
 };
-const SHARE_OF_WINDOW_HEIGHT = 0.26;
 
+/** Shows the top or bottom edge of an upright photo, so that the stamp is large enough to read. */
 export function WatermarkSample({ preset }: { preset: WatermarkPreset }) {
-  const height = useWindowDimensions().height * SHARE_OF_WINDOW_HEIGHT;
   const [size, handleLayout] = useLayoutSize();
   const photo = useDatabaseQuery('captures', findLatestUnstampedPhoto).data;
   const watermark = createWatermark(preset, useCurrentTime(true), EXAMPLE_LOCATION);
   return (
-    <View onLayout={handleLayout} style={[styles.sample, { height }]}>
+    <View onLayout={handleLayout} style={styles.sample}>
       {photo && <StoredImage path={photo.localUri} style={StyleSheet.absoluteFill} />}
       {photo === null && size && <SampleLandscape size={size} />}
-      {watermark && <WatermarkOverlay watermark={watermark} />}
+      {watermark && (
+        <View
+          style={[styles.frame, preset.position.startsWith('top') ? styles.top : styles.bottom]}
+        >
+          <WatermarkOverlay watermark={watermark} />
+        </View>
+      )}
     </View>
   );
 }
@@ -42,9 +47,14 @@ export function WatermarkSample({ preset }: { preset: WatermarkPreset }) {
 const styles = StyleSheet.create({
   sample: {
     borderRadius: radius.card,
+    // A share of the space above the keyboard, so that the fields stay visible while typing.
+    height: '26%',
     marginBottom: spacing.sm,
     marginHorizontal: spacing.lg,
     marginTop: spacing.xs,
     overflow: 'hidden',
   },
+  frame: { aspectRatio: 1, position: 'absolute', width: '100%' },
+  top: { top: 0 },
+  bottom: { bottom: 0 },
 });
