@@ -79,3 +79,14 @@ test('scrolling loads every page', async ({ page }) => {
     await expect(oldestTile).toBeInViewport({ timeout: 500 });
   }).toPass({ timeout: 60_000 });
 });
+
+test('a saved edit opens in the viewer, although the filter excludes it', async ({ page }) => {
+  await openApp(page, '/gallery', { seed: 'captures' });
+  await page.getByRole('radio', { name: 'Bursts' }).click();
+  await pressButton(page, /^Photo, .*Burst$/);
+  await pressButton(page, 'Edit');
+  await page.getByRole('radio', { name: 'Warm' }).click();
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Details');
+  await expect(page.getByText('Photo · Edited')).toBeVisible();
+});

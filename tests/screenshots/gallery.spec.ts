@@ -52,6 +52,10 @@ test('banners, sharing and damaged items', async ({ page }) => {
   await pressButton(page, 'Next item');
   await expect(page.getByText('This file is missing or damaged.')).toBeVisible();
   await captureScreen(page, 'viewer-missing-file');
+  await pressButton(page, 'Next item');
+  await expect(page.getByRole('button', { name: 'Play video' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Edit' })).toBeHidden();
+  await captureScreen(page, 'viewer-video');
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Select');

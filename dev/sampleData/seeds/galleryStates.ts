@@ -3,7 +3,7 @@ import type { FakeEnvironment } from '@dev/fakes/fakeEnvironment';
 
 import { saveSampleCapture } from '../saveSampleCapture';
 
-/** The two newest captures: one with a saved location and no library copy, one without files. */
+/** A photo with a saved location and no library copy, one without files, and a video. */
 export async function seedData(context: AppContext, environment: FakeEnvironment): Promise<void> {
   await saveSampleCapture(context, environment, {
     scene: 'high-trestle-trail',
@@ -21,4 +21,10 @@ export async function seedData(context: AppContext, environment: FakeEnvironment
   const missing = await saveSampleCapture(context, environment, { scene: 'coffee', ageMinutes: 1 });
   await environment.fileStorage.remove(missing.localUri);
   await environment.fileStorage.remove(missing.thumbnailUri);
+  await saveSampleCapture(context, environment, {
+    scene: 'lake-sherburne',
+    ageMinutes: 1.5,
+    note: 'Shoreline survey',
+    fields: { kind: 'video', mode: 'video', durationMs: 24_000 },
+  });
 }

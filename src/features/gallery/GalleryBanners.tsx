@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
+import { FailedRecordingBanner } from '@/components/FailedRecordingBanner';
 import { LibraryBanner } from '@/components/LibraryBanner';
 import { formatCount } from '@/domain/text';
 import { spacing } from '@/theme';
@@ -18,6 +19,7 @@ export function GalleryBanners({ pendingCount }: { pendingCount: number }) {
           action={{ label: 'Review', onPress: () => router.push('/review') }}
         />
       )}
+      <FailedRecordingBanner />
       <LibraryBanner />
     </View>
   );

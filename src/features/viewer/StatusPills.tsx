@@ -57,6 +57,21 @@ function AddToLibraryPill({ capture }: { capture: Capture }) {
   );
 }
 
+function LibraryPill({ capture }: { capture: Capture }) {
+  if (capture.libraryStatus === 'awaiting_clip') {
+    return <Pill text="Finishing the motion" icon="hourglass" backgroundColor="card" />;
+  }
+  if (capture.libraryStatus !== 'copied') return <AddToLibraryPill capture={capture} />;
+  return (
+    <Pill
+      text="In your photo library"
+      icon="checkmark-circle"
+      iconColor="level"
+      backgroundColor="card"
+    />
+  );
+}
+
 /** The capture's watermark preset, and whether the photo library has a copy. */
 export function StatusPills({ capture }: { capture: Capture | undefined }) {
   return (
@@ -69,16 +84,7 @@ export function StatusPills({ capture }: { capture: Capture | undefined }) {
           style={styles.preset}
         />
       )}
-      {capture?.libraryStatus === 'copied' ? (
-        <Pill
-          text="In your photo library"
-          icon="checkmark-circle"
-          iconColor="level"
-          backgroundColor="card"
-        />
-      ) : (
-        capture && <AddToLibraryPill key={capture.id} capture={capture} />
-      )}
+      {capture && <LibraryPill key={capture.id} capture={capture} />}
     </View>
   );
 }
