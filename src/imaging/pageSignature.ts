@@ -83,13 +83,15 @@ function rotateSignature(signature: PageSignature): PageSignature {
 export function isSamePage(first: PageSignature, second: PageSignature): boolean {
   const contrast = Math.max(getRootMeanSquare(first), getRootMeanSquare(second));
   const tolerance = Math.max(NOISE_LEVEL, MAX_RELATIVE_DIFFERENCE * contrast);
+  const maximumSum = tolerance ** 2 * CELL_INDEXES.length;
   const matchesFirst = (candidate: PageSignature, shiftX: number, shiftY: number) => {
-    const differences = mapCells(
-      (column, row) =>
-        first[row * GRID_SIDE + column] -
-        interpolate(candidate, GRID_SIDE, column + shiftX, row + shiftY),
-    );
-    return getRootMeanSquare(differences) <= tolerance;
+    let sum = 0;
+    return first.every((value, index) => {
+      const column = index % GRID_SIDE;
+      const row = (index - column) / GRID_SIDE;
+      sum += (value - interpolate(candidate, GRID_SIDE, column + shiftX, row + shiftY)) ** 2;
+      return sum <= maximumSum;
+    });
   };
   const orientations = [second];
   while (orientations.length < 4) orientations.unshift(rotateSignature(orientations[0]));

@@ -4,6 +4,7 @@ import { clamp, type Point, type Quad } from '../geometry';
 
 /** How near, as a share of the image, a corner may come to a line through two others. */
 export const MIN_CORNER_CLEARANCE = 0.03;
+const NARROW_CORNER_CLEARANCE = 0.002;
 const BISECTION_COUNT = 12;
 
 /** Returns the lowest altitude of any three corners' triangle. It is negative if `quad` folds. */
@@ -35,7 +36,8 @@ export function moveCorner(quad: Quad, cornerIndex: number, target: Point): Quad
     return quad.map((corner, index) => (index === cornerIndex ? moved : corner)) as Quad;
   };
   // A detected outline can be narrower than the minimum, and must still be adjustable.
-  const minimumClearance = Math.min(MIN_CORNER_CLEARANCE, getCornerClearance(quad));
+  const clearance = getCornerClearance(quad);
+  const minimumClearance = clearance < MIN_CORNER_CLEARANCE ? Math.min(clearance, NARROW_CORNER_CLEARANCE) : MIN_CORNER_CLEARANCE;
   if (getCornerClearance(getQuadAt(1)) >= minimumClearance) return getQuadAt(1);
 
   let validFraction = 0;

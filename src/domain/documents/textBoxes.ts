@@ -49,13 +49,22 @@ function createBox(span: TextSpan, pageSize: Size, slope: number): TextBox {
   };
 }
 
-/** Counts the values that nearly coincide with their neighbour. */
+/**
+ * Is highest when `values` form tight clusters. The square root keeps one long margin from
+ * outweighing many short rows.
+ */
 function scoreAlignment(values: number[], tolerance: number): number {
   const sorted = Float64Array.from(values).sort();
   let score = 0;
-  for (let index = 1; index < sorted.length; index++) {
-    score += Math.max(0, 1 - (sorted[index] - sorted[index - 1]) / tolerance);
-  }
+  let windowStart = 0;
+  let windowSum = 0;
+  sorted.forEach((value, index) => {
+    while (value - sorted[windowStart] > tolerance) windowSum -= sorted[windowStart++];
+    const neighbourCount = index - windowStart;
+    const closeness = neighbourCount - (neighbourCount * value - windowSum) / tolerance;
+    score += Math.sqrt(1 + closeness);
+    windowSum += value;
+  });
   return score;
 }
 

@@ -13,7 +13,8 @@ const MAX_DETECTION_GAP_MS = 450;
 /** The page as it was when it came to rest. */
 export interface Hold {
   quad: Quad;
-  signature: PageSignature;
+  /** Null until the second frame at rest, so that a moving page costs no pixel work. */
+  signature: PageSignature | null;
   startMs: number;
   lastSeenMs: number;
   isDuplicate: boolean;
@@ -38,18 +39,23 @@ export function updateHold(
   if (!quad) return activeHold ? continueHold(activeHold) : { hold: null, status: 'searching' };
   if (getPolygonArea(quad) < MIN_PAGE_AREA) return { hold: null, status: 'too_far' };
 
-  const isStill = activeHold && getMaximumCornerDistance(activeHold.quad, quad) <= MAX_DRIFT;
+  const newHold = { quad, startMs: timeMs, lastSeenMs: timeMs };
+  if (!activeHold || getMaximumCornerDistance(activeHold.quad, quad) > MAX_DRIFT) {
+    return continueHold({ ...newHold, signature: null, isDuplicate: activeHold?.isDuplicate ?? false });
+  }
   // A duplicate is examined again sooner, so that a page laid on top of it is noticed quickly.
-  const durationMs = activeHold?.isDuplicate ? HOLD_DURATION_MS / 2 : HOLD_DURATION_MS;
-  if (isStill && timeMs - activeHold.startMs < durationMs) {
+  const durationMs = activeHold.isDuplicate ? HOLD_DURATION_MS / 2 : HOLD_DURATION_MS;
+  if (activeHold.signature && timeMs - activeHold.startMs < durationMs) {
     return continueHold({ ...activeHold, lastSeenMs: timeMs });
   }
 
   const signature = createPageSignature(image, quad);
   const isDuplicate = previousSignature !== null && isSamePage(signature, previousSignature);
-  const isNewPage = isStill && !activeHold.isDuplicate && !isDuplicate;
-  if (isNewPage && isSamePage(signature, activeHold.signature)) {
-    return { hold: null, status: 'complete' };
+  if (!activeHold.signature) {
+    return continueHold({ ...activeHold, lastSeenMs: timeMs, signature, isDuplicate });
   }
-  return continueHold({ quad, signature, startMs: timeMs, lastSeenMs: timeMs, isDuplicate });
+  const isComplete = !isDuplicate && !activeHold.isDuplicate && isSamePage(signature, activeHold.signature);
+  return isComplete
+    ? { hold: null, status: 'complete' }
+    : continueHold({ ...newHold, signature, isDuplicate });
 }
