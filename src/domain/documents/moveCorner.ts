@@ -37,7 +37,10 @@ export function moveCorner(quad: Quad, cornerIndex: number, target: Point): Quad
   };
   // A detected outline can be narrower than the minimum, and must still be adjustable.
   const clearance = getCornerClearance(quad);
-  const minimumClearance = clearance < MIN_CORNER_CLEARANCE ? Math.min(clearance, NARROW_CORNER_CLEARANCE) : MIN_CORNER_CLEARANCE;
+  const minimumClearance =
+    clearance < MIN_CORNER_CLEARANCE
+      ? Math.min(clearance, NARROW_CORNER_CLEARANCE)
+      : MIN_CORNER_CLEARANCE;
   if (getCornerClearance(getQuadAt(1)) >= minimumClearance) return getQuadAt(1);
 
   let validFraction = 0;

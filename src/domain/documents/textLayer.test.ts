@@ -58,7 +58,9 @@ test('text typed for a page without recognized text starts at its top', () => {
 test('after any edit the layer holds exactly the words of the text, in order, on the page', () => {
   const line = fc.oneof(
     fc.constantFrom(...TEXT.split('\n')),
-    fc.array(fc.constantFrom(...splitWords(TEXT), '賃料', 'new', ''), { maxLength: 30 }).map((words) => words.join(' ')),
+    fc
+      .array(fc.constantFrom(...splitWords(TEXT), '賃料', 'new', ''), { maxLength: 30 })
+      .map((words) => words.join(' ')),
   );
   fc.assert(
     fc.property(fc.array(line), fc.subarray(ROWS), (lines, rows) => {

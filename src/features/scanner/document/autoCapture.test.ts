@@ -100,7 +100,11 @@ test('wobble, tilt, a change of light and detector error never cause a second ca
           const gradient = 1 - (0.3 * (index % image.width)) / image.width;
           return (value * gradient * brightnessPercent) / 100;
         });
-        const moved = { sheet, image: { ...image, pixels }, quad: displaceCorners(quad, detectorError) };
+        const moved = {
+          sheet,
+          image: { ...image, pixels },
+          quad: displaceCorners(quad, detectorError),
+        };
         const frames = [...repeatFrame(createFrame(sheet), 9), ...repeatFrame(moved, 10)];
         expect(runFrames(frames).capturedSheets).toEqual([sheet]);
       },

@@ -41,7 +41,11 @@ export function updateHold(
 
   const newHold = { quad, startMs: timeMs, lastSeenMs: timeMs };
   if (!activeHold || getMaximumCornerDistance(activeHold.quad, quad) > MAX_DRIFT) {
-    return continueHold({ ...newHold, signature: null, isDuplicate: activeHold?.isDuplicate ?? false });
+    return continueHold({
+      ...newHold,
+      signature: null,
+      isDuplicate: activeHold?.isDuplicate ?? false,
+    });
   }
   // A duplicate is examined again sooner, so that a page laid on top of it is noticed quickly.
   const durationMs = activeHold.isDuplicate ? HOLD_DURATION_MS / 2 : HOLD_DURATION_MS;
@@ -54,7 +58,8 @@ export function updateHold(
   if (!activeHold.signature) {
     return continueHold({ ...activeHold, lastSeenMs: timeMs, signature, isDuplicate });
   }
-  const isComplete = !isDuplicate && !activeHold.isDuplicate && isSamePage(signature, activeHold.signature);
+  const isComplete =
+    !isDuplicate && !activeHold.isDuplicate && isSamePage(signature, activeHold.signature);
   return isComplete
     ? { hold: null, status: 'complete' }
     : continueHold({ ...newHold, signature, isDuplicate });

@@ -1,0 +1,32 @@
+import { addPage } from '@/application/documents/addPage';
+import { waitForProcessing } from '@/application/documents/processPages';
+import { findPage, listPages } from '@/data/scanPageRepository';
+import { getPagePaths } from '@/domain/documents/page';
+
+import { getScenario, listFilePaths } from './testContext';
+import { createSolidJpeg } from './testImages';
+
+export const SCAN_ID = 'document';
+
+export const createPagePhoto = () => createSolidJpeg('gray', { width: 48, height: 64 });
+
+export async function readProcessedPage(context, pageId) {
+  await waitForProcessing(context, pageId);
+  return findPage(context.database, pageId);
+}
+
+/** Adds a small page that the fake recognizer reads as `sheet`, and returns it once processed. */
+export async function addTestPage(context, sheet = 'report', request = {}) {
+  getScenario(context).sheet = sheet;
+  const { pageId } = await addPage(context, {
+    scanId: SCAN_ID,
+    imageBytes: createPagePhoto(),
+    ...request,
+  });
+  return readProcessedPage(context, pageId);
+}
+
+export async function expectOnlyPageFiles(context) {
+  const pages = await listPages(context.database, SCAN_ID);
+  expect(listFilePaths(context)).toEqual(pages.flatMap(getPagePaths).sort());
+}
