@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -20,6 +20,7 @@ function FakeViewfinder(props: ViewfinderProps & { environment: FakeEnvironment 
   const { scenario } = environment;
   const sceneName = getSceneName(environment, props);
   const [sheet, setSheet] = useState(scenario.sheet);
+  const rotation = useRef(0);
   const [sceneUri, setSceneUri] = useState<string>();
 
   // As on a phone, a change of the outputs restarts the session, and a new callback does not.
@@ -39,6 +40,9 @@ function FakeViewfinder(props: ViewfinderProps & { environment: FakeEnvironment 
     props.onReady(isBasic ? BASIC_CAPABILITIES : FULL_CAPABILITIES);
   });
   const emitFrame = useEffectEvent(() => {
+    const nextRotation = scenario.motion === 'landscape' ? 90 : 0;
+    if (nextRotation !== rotation.current) props.onRotationChange?.(nextRotation);
+    rotation.current = nextRotation;
     if (configuration.type === 'code') {
       configuration.onCodesDetected(detectSampleCodes(scenario.code));
     } else if (configuration.type === 'document') {

@@ -4,9 +4,14 @@ import type { FakeEnvironment } from './fakeEnvironment';
 import type { Scenario } from './scenario';
 
 const GRAVITY = 9.81;
+const TILT_DEGREES: Partial<Record<Scenario['motion'], number>> = {
+  tilted: 5,
+  flatTilted: 5,
+  landscape: -90,
+};
 
 function createSample(motion: Scenario['motion']): MotionSample {
-  const tiltRadians = motion === 'tilted' || motion === 'flatTilted' ? (5 * Math.PI) / 180 : 0;
+  const tiltRadians = ((TILT_DEGREES[motion] ?? 0) * Math.PI) / 180;
   const x = GRAVITY * Math.sin(tiltRadians);
   const downward = -GRAVITY * Math.cos(tiltRadians);
   const isFlat = motion === 'flat' || motion === 'flatTilted';

@@ -23,7 +23,15 @@ export const scenarioSchema = z.object({
   ocr: createOutcome(['success', 'empty', 'long', 'error', 'timeout']),
   page: createOutcome(['success', 'none', 'error', 'timeout']),
   person: createOutcome(['success', 'none', 'error', 'timeout', 'unsupported']),
-  motion: createOutcome(['level', 'tilted', 'flat', 'flatTilted', 'shaking', 'unsupported']),
+  motion: createOutcome([
+    'level',
+    'tilted',
+    'flat',
+    'flatTilted',
+    'landscape',
+    'shaking',
+    'unsupported',
+  ]),
   picker: createOutcome(['success', 'dismissed', 'corrupt', 'oversized']),
   /** The printed sheet that the document scanner sees, by its name in `sampleSheets.ts`. */
   sheet: createOutcome(SHEET_NAMES),

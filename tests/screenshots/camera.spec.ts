@@ -38,7 +38,10 @@ test('the modes and aids', async ({ page }) => {
   await expect(page.getByText('Level on')).toBeHidden();
   await captureScreen(page, 'camera-photo');
 
-  await changeScenario(page, { motion: 'tilted', scene: 'tourist-and-building' });
+  await changeScenario(page, { motion: 'landscape' });
+  await captureScreen(page, 'camera-landscape');
+
+  await changeScenario(page, { motion: 'tilted' });
   await toggleSwitch(page, 'Grid');
   await selectTab(page, 'Portrait');
   await captureScreen(page, 'camera-portrait-tilted');
