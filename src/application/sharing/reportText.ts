@@ -2,7 +2,6 @@ import type { Capture } from '@/domain/capture';
 import { formatCoordinates, type Coordinates } from '@/domain/location';
 import { collapseWhitespace, formatCount } from '@/domain/text';
 import { formatDuration, formatTime, formatUtcOffset, getCreationTime } from '@/domain/time';
-import { isRightToLeft } from '@/export/pdf/visualOrder';
 import type { PanelParagraph } from '@/imaging/report/renderTextPanel';
 
 import { formatCaptureType } from './captureExport';
@@ -22,7 +21,7 @@ const STYLES = {
 } satisfies Record<string, Omit<PanelParagraph, 'text'>>;
 
 function createParagraph(style: keyof typeof STYLES, text: string): PanelParagraph {
-  return { ...STYLES[style], text: collapseWhitespace(text), isRightToLeft: isRightToLeft(text) };
+  return { ...STYLES[style], text: collapseWhitespace(text) };
 }
 
 function createField(label: string, value: string | null | undefined): PanelParagraph[] {

@@ -1,6 +1,6 @@
 'worklet';
 
-import { Skia, TextAlign, TextDirection, type SkParagraph } from '@shopify/react-native-skia';
+import { Skia, type SkParagraph } from '@shopify/react-native-skia';
 
 import type { Rect, Size } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
@@ -13,7 +13,6 @@ import { createParagraph } from '../text';
 /** Lengths are in points. */
 export interface PanelParagraph {
   text: string;
-  isRightToLeft?: boolean;
   fontSize: number;
   fontWeight: 500 | 600 | 800;
   color: string;
@@ -54,18 +53,13 @@ export function renderTextPanel(context: ImagingContext, input: TextPanelInput):
   const width = Math.round(input.width * PIXELS_PER_POINT);
   return runWithDisposal((track) => {
     let height = 0;
-    const blocks = input.paragraphs.map((block) => {
-      const { text, isRightToLeft, fontSize, fontWeight, color, marginTop } = block;
+    const blocks = input.paragraphs.map(({ text, fontSize, fontWeight, color, marginTop }) => {
       const style = {
         color: Skia.Color(color),
         fontSize: fontSize * PIXELS_PER_POINT,
         fontStyle: { weight: fontWeight },
       };
-      const paragraphStyle = {
-        textAlign: TextAlign.Left,
-        textDirection: isRightToLeft ? TextDirection.RTL : TextDirection.LTR,
-      };
-      const paragraph = track(createParagraph(context.fonts, text, style, width, paragraphStyle));
+      const paragraph = track(createParagraph(context.fonts, text, style, width));
       const top = height + marginTop * PIXELS_PER_POINT;
       height = Math.ceil(top + paragraph.getHeight());
       return { paragraph, text, top };
