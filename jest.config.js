@@ -4,6 +4,11 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['@shopify/react-native-skia/jestSetup.js', 'react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setUpJest.js'],
+  // Metro compiles this component from source, which makes its callbacks worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   testMatch: ['**/*.test.ts?(x)'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transformIgnorePatterns: [

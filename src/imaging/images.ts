@@ -111,6 +111,18 @@ export function createRgbaImage(pixels: Uint8Array, size: Size): SkImage {
   });
 }
 
+/** Returns `image` in CPU memory, where any thread can use and dispose it. The caller owns both. */
+export function copyToRasterImage(image: SkImage): SkImage {
+  const rasterImage = image.makeNonTextureImage();
+  if (!rasterImage) {
+    throw createAppError(
+      'out_of_memory',
+      `Cannot copy ${image.width()} × ${image.height()} pixels.`,
+    );
+  }
+  return rasterImage;
+}
+
 function encodeImage(image: SkImage, format: ImageFormat, quality: number): Uint8Array {
   // The native method returns null on failure, although its type says otherwise.
   const bytes: Uint8Array | null = image.encodeToBytes(format, quality);

@@ -36,7 +36,10 @@ export function createFaultyProcess(services: FakeServices, connection) {
     /** Ends the process as the system does: timers stop, and SQLite rolls back. */
     async end() {
       process.hasEnded = true;
+      // Clearing the timers also resets the fake clock.
+      const nowMs = Date.now();
       jest.clearAllTimers();
+      jest.setSystemTime(nowMs);
       await connection.execAsync('ROLLBACK').catch(() => undefined);
     },
     services: null,

@@ -10,10 +10,13 @@ import { removeCaptures } from './removeCaptures';
 type RequiredFields = StampFields &
   Pick<Capture, 'id' | 'kind' | 'status' | 'width' | 'height' | 'byteCount'>;
 
-export function createCapture(fields: RequiredFields & Partial<Capture>): Capture {
+export function createCapture(
+  fields: RequiredFields & Partial<Capture>,
+  fileName = fields.id,
+): Capture {
   return {
-    localUri: `captures/${fields.id}.${fields.kind === 'video' ? 'mp4' : 'jpg'}`,
-    thumbnailUri: `thumbnails/${fields.id}.jpg`,
+    localUri: `captures/${fileName}.${fields.kind === 'video' ? 'mp4' : 'jpg'}`,
+    thumbnailUri: `thumbnails/${fileName}.jpg`,
     clipUri: null,
     libraryStatus: 'queued',
     libraryAssetId: null,

@@ -25,7 +25,7 @@ async function publishRecording(
   { id, captureStatus, stamp }: UnexportedRecording,
   outputDirectory: string,
 ): Promise<Capture> {
-  const { fileStorage } = context.services;
+  const { fileStorage, system } = context.services;
   const path = getRecordingPath(id);
   const { width, height, durationMs } = await readVideoInfo(context, path);
   const ranges = [{ path, startMs: 0, endMs: durationMs }];
@@ -33,15 +33,20 @@ async function publishRecording(
   const videoPath = await exportClip(context, { ranges, size, stamp, outputDirectory });
   const thumbnailBytes = await createThumbnail(context, videoPath);
 
-  const capture = createCapture({
-    ...stamp.fields,
-    ...size,
-    id,
-    kind: 'video',
-    status: captureStatus,
-    durationMs: Math.round(durationMs),
-    byteCount: (await fileStorage.getByteCount(videoPath)) ?? 0,
-  });
+  // The paths of a failed attempt can still be journalled for removal, so each has its own.
+  const fileName = `${id}-${system.createUuid()}`;
+  const capture = createCapture(
+    {
+      ...stamp.fields,
+      ...size,
+      id,
+      kind: 'video',
+      status: captureStatus,
+      durationMs: Math.round(durationMs),
+      byteCount: (await fileStorage.getByteCount(videoPath)) ?? 0,
+    },
+    fileName,
+  );
   await storeCapture(context, {
     capture,
     async writeFiles() {

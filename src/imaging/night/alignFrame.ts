@@ -6,7 +6,13 @@ import { limitSize, scaleSize, type Size } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
 
 import { runWithDisposal, type Track } from '../disposal';
-import { createRgbaImage, getImageSize, readRgbaPixels, resizeImage } from '../images';
+import {
+  copyToRasterImage,
+  createRgbaImage,
+  getImageSize,
+  readRgbaPixels,
+  resizeImage,
+} from '../images';
 import { renderPass, type ShaderPass } from '../shaderPass';
 import {
   CELL_FLOW_SHADER,
@@ -21,7 +27,6 @@ import { fitCameraMotion, type CameraMotion, type FlowSample } from './cameraMot
 import { computeExposureGain } from './exposureGain';
 import { readFlowSamples, selectTexturedTiles, type TexturedTile } from './flowSamples';
 import { getGridSize } from './grid';
-import { copyToRasterImage } from './rasterImage';
 
 /** Motion is measured at half the frame size or this side, whichever is less, and in its pixels. */
 const ANALYSIS_SIDE = 512;

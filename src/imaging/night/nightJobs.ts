@@ -8,7 +8,7 @@ import { NIGHT_MAX_SIDE } from '@/domain/night';
 import type { StillSource } from '@/domain/still';
 
 import { runWithDisposal } from '../disposal';
-import { getImageSize, readRgbaPixels, resizeImage } from '../images';
+import { copyToRasterImage, getImageSize, readRgbaPixels, resizeImage } from '../images';
 import { measureSharpness } from '../sharpness';
 import {
   decodeStill,
@@ -20,7 +20,6 @@ import {
 import { denoiseMerge } from './denoiseMerge';
 import { developImage, type Tones } from './developImage';
 import { mergeAlignedFrames } from './mergeAlignedFrames';
-import { copyToRasterImage } from './rasterImage';
 
 /** `image` is a raster image of at most `NIGHT_MAX_SIDE`. */
 export interface NightFrame extends DecodedStill {

@@ -7,8 +7,7 @@ import type { ImagingContext } from '@/domain/imagingContext';
 import type { JpegStill } from '@/domain/still';
 
 import { runWithDisposal } from '../disposal';
-import { getImageSize, readRgbaPixels, resizeImage } from '../images';
-import { copyToRasterImage } from '../night/rasterImage';
+import { copyToRasterImage, getImageSize, readRgbaPixels, resizeImage } from '../images';
 import { decodeStill, type DecodedStill } from '../still';
 import { GRID_SIZE, LOWER_VIEW_ROW, type TensorPair, type Views } from './fuseViews';
 import { createModelInput, MODEL_SIDE } from './modelInput';
