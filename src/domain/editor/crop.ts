@@ -8,6 +8,8 @@ export type CropCorner = Point;
 
 /** The smallest crop, as a share of each side of the frame. */
 export const MIN_CROP_SIDE = 0.1;
+/** Keeps floating-point error from removing a row or column of pixels. */
+const EPSILON = 1e-6;
 
 const ASPECTS: Record<CropAspect, { ratio: number | null; rotated: CropAspect }> = {
   free: { ratio: null, rotated: 'free' },
@@ -28,16 +30,13 @@ export function getFrameSize({ source, quarterTurns, straightenDegrees }: Recipe
   const height = isSideways ? source.width : source.height;
   const angle = (Math.abs(straightenDegrees) * Math.PI) / 180;
   const zoom = Math.cos(angle) + Math.sin(angle) * Math.max(width / height, height / width);
-  return {
-    width: Math.max(1, Math.floor(width / zoom)),
-    height: Math.max(1, Math.floor(height / zoom)),
-  };
+  return { width: width / zoom, height: height / zoom };
 }
 
 /** Returns the crop in whole pixels of the frame, so that cropping alone resamples nothing. */
 export function getCropPixels(crop: Rect, frame: Size): Rect {
-  const width = Math.max(1, Math.round(crop.width * frame.width));
-  const height = Math.max(1, Math.round(crop.height * frame.height));
+  const width = Math.max(1, Math.floor(crop.width * frame.width + EPSILON));
+  const height = Math.max(1, Math.floor(crop.height * frame.height + EPSILON));
   return {
     x: clamp(Math.round(crop.x * frame.width), 0, frame.width - width),
     y: clamp(Math.round(crop.y * frame.height), 0, frame.height - height),
