@@ -14,6 +14,8 @@ export const IOS_USAGE_KEYS = [
   'NSCameraUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSMicrophoneUsageDescription',
+  // Never shown. App Store Connect requires it because expo-location links activity recognition.
+  'NSMotionUsageDescription',
   'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];

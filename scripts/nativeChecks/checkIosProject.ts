@@ -44,5 +44,10 @@ export function checkIosProject(iosDirectory: string, linkedModules: string[]): 
     readText(iosDirectory, '.xcode.env').includes('SOURCEMAP_FILE'),
     'Without SOURCEMAP_FILE, the release bundle is larger than the one that is measured.',
   );
+  assert(
+    JSON.parse(readText(iosDirectory, 'Podfile.properties.json')).EXPO_USE_PRECOMPILED_MODULES ===
+      'false',
+    'With precompiled modules, the build ignores the patch of react-native-worklets.',
+  );
   return `ios: ${IOS_USAGE_KEYS.length} usage strings, ${new Set(linkedModules).size} native modules`;
 }
