@@ -80,6 +80,16 @@ test('repeats a job on the CPU when iOS revoked the GPU during it', async () => 
   expect(await createImageWorker().run(readEmptySurface, 1)).toEqual(TRANSPARENT_PIXEL);
 });
 
+test('repeats a job on the CPU when it failed because iOS revoked the GPU', async () => {
+  makeOffscreen.mockImplementation((width, height) => {
+    changeAppState('background');
+    const surface = createUninitializedSurface(width, height);
+    surface.makeImageSnapshot = () => ({ width: () => 1, height: () => 1, readPixels: () => null });
+    return surface;
+  });
+  expect(await createImageWorker().run(readEmptySurface, 1)).toEqual(TRANSPARENT_PIXEL);
+});
+
 test('rejects with out_of_memory when no surface can be allocated, and runs the next job', async () => {
   const worker = createImageWorker();
   makeOffscreen.mockReturnValue(null);

@@ -1,9 +1,13 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
+import { disk, resetDisk } from '@tests/support/nativeMocks/expoFileSystem';
 import { isIos, PLATFORMS, selectPlatform } from '@tests/support/nativeMocks/platform';
 
 import { imagePicker } from './imagePicker';
 
+jest.mock('expo-file-system', () =>
+  jest.requireActual('@tests/support/nativeMocks/expoFileSystem'),
+);
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(),
@@ -18,8 +22,11 @@ async function pickHeicOriginals({ quality = 1, preferredAssetRepresentationMode
     height: 4000,
     type: 'image',
   }));
+  for (const { uri } of assets) disk.entries.set(uri, Uint8Array.of(0));
   return { canceled: false, assets };
 }
+
+beforeEach(() => resetDisk());
 
 describe.each(PLATFORMS)('imagePicker on %s', (platform) => {
   selectPlatform(platform);
@@ -30,6 +37,13 @@ describe.each(PLATFORMS)('imagePicker on %s', (platform) => {
       { uri: 'file:///cache/0.jpg', width: 3000, height: 4000 },
       { uri: 'file:///cache/1.jpg', width: 3000, height: 4000 },
     ]);
+  });
+
+  test('deletes the copies that exceed the limit', async () => {
+    launchImageLibraryAsync.mockImplementationOnce(pickHeicOriginals);
+    await imagePicker.pickImages(1);
+    const cachedUris = [...disk.entries.keys()].filter((uri) => uri.startsWith('file:///cache/'));
+    expect(cachedUris).toEqual(['file:///cache/0.jpg']);
   });
 });
 

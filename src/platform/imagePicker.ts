@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
@@ -20,8 +21,9 @@ export const imagePicker: ImagePicker = {
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
     });
     // Android's document picker, which replaces a missing photo picker, ignores the limit.
-    return (assets ?? [])
-      .slice(0, maximumCount)
-      .map(({ uri, width, height }) => ({ uri, width, height }));
+    // The surplus copies can hold a location, so they do not stay in the cache.
+    const images = (assets ?? []).map(({ uri, width, height }) => ({ uri, width, height }));
+    for (const { uri } of images.slice(maximumCount)) new File(uri).delete();
+    return images.slice(0, maximumCount);
   },
 };

@@ -56,3 +56,9 @@ test('reports denied read access on iOS as a refused deletion', async () => {
   library.acceptsPermission = false;
   expect(await photoLibrary.deleteAssets([assetId])).toBe('refused');
 });
+
+test('reports limited read access on iOS as a refused deletion', async () => {
+  const assetId = await addAsset();
+  library.accessPrivileges = 'limited';
+  expect(await photoLibrary.deleteAssets([assetId])).toBe('refused');
+});

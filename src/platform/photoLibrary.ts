@@ -11,9 +11,13 @@ const ADD_ONLY = true;
 /** `PHPhotosError.userCancelled` on iOS; a declined prompt or missing permission on Android. */
 const REFUSAL_PATTERN = /PHPhotosErrorDomain\D+3072|didn't grant|Missing WRITE_EXTERNAL_STORAGE/;
 
-/** iOS deletes only with read access. Android asks for each deletion itself. */
+/**
+ * iOS needs full access: with limited access it skips the assets that are hidden from the app, and
+ * reports success. Android asks for each deletion itself.
+ */
 async function requestDeleteAccess(): Promise<boolean> {
-  return Platform.OS !== 'ios' || (await requestPermissionsAsync(!ADD_ONLY)).granted;
+  if (Platform.OS !== 'ios') return true;
+  return (await requestPermissionsAsync(!ADD_ONLY)).accessPrivileges === 'all';
 }
 
 export const photoLibrary: PhotoLibrary = {

@@ -42,9 +42,15 @@ export function runImageJob<Input, Output>(
   gpuAccess: Synchronizable<GpuAccess>,
 ): Output {
   const { isAvailable, revocationCount } = gpuAccess.getBlocking();
+  const wasRevoked = () => gpuAccess.getBlocking().revocationCount !== revocationCount;
   if (isAvailable) {
-    const output = job({ fonts, createSurface: createGpuSurface }, input);
-    if (gpuAccess.getBlocking().revocationCount === revocationCount) return output;
+    try {
+      const output = job({ fonts, createSurface: createGpuSurface }, input);
+      if (!wasRevoked()) return output;
+    } catch (error) {
+      // Reading pixels back fails once the GPU is revoked.
+      if (!wasRevoked()) throw error;
+    }
   }
   return job({ fonts, createSurface: createCpuSurface }, input);
 }

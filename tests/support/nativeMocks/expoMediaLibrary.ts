@@ -10,6 +10,8 @@ export function resetLibrary() {
     readAccess: 'undetermined',
     acceptsPermission: true,
     acceptsDeletion: true,
+    /** With `limited`, iOS hides the assets that were added before access was granted. */
+    accessPrivileges: 'all',
   });
 }
 resetLibrary();
@@ -19,7 +21,10 @@ const getAccessKey = (writeOnly) => (writeOnly ? 'addAccess' : 'readAccess');
 export async function getPermissionsAsync(writeOnly = false) {
   const status = library[getAccessKey(writeOnly)];
   // iOS prompts once. Android prompts again after the first denial.
-  return createPermissionResponse(status, !isIos() || status !== 'denied');
+  return {
+    ...createPermissionResponse(status, !isIos() || status !== 'denied'),
+    accessPrivileges: status === 'granted' ? library.accessPrivileges : 'none',
+  };
 }
 
 export async function requestPermissionsAsync(writeOnly = false) {
@@ -42,6 +47,7 @@ export class Asset {
 
   static async delete(assets) {
     if (isIos() && library.readAccess !== 'granted') throw new Error('Unable to grant permissions');
+    if (library.accessPrivileges === 'limited') return;
     if (!library.acceptsDeletion) {
       throw new Error(
         isIos()
