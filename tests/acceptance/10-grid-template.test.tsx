@@ -35,7 +35,9 @@ test('Grid 4 saves one new image with each photo in its cell of a 2 × 2 layout'
   const [edit] = await editTable.select(context.database);
   expect(edit).toMatchObject({ template: 'grid', sourceCaptureIds: ids });
   const output = await findCapture(context.database, edit.outputCaptureId);
-  const { width, height, getRgb } = decodePixels(await context.services.fileStorage.readBytes(output.localUri));
+  const { width, height, getRgb } = decodePixels(
+    await context.services.fileStorage.readBytes(output.localUri),
+  );
   for (const [index, color] of COLORS.entries()) {
     for (const offset of [0.1, 0.5, 0.9]) {
       const x = (((index % 2) + offset) * width) / 2;

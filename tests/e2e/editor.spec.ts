@@ -1,5 +1,12 @@
 import { expect, openApp, pressButton, test } from '../support/browser';
-import { chooseOption, dragBetween, dragSlider, getTile, openEditor, openTool } from '../support/editorPage';
+import {
+  chooseOption,
+  dragBetween,
+  dragSlider,
+  getTile,
+  openEditor,
+  openTool,
+} from '../support/editorPage';
 
 const getPreview = (page) => page.getByRole('img', { name: /^(Edited|Original) photo/ });
 

@@ -17,7 +17,9 @@ export function createDisplayP3Segment() {
     profile.writeUInt32BE(offset, 136 + index * 12);
     profile.writeUInt32BE(20, 140 + index * 12);
     profile.write('XYZ ', offset);
-    values.forEach((value, axis) => profile.writeInt32BE(Math.round(value * 0x10000), offset + 8 + 4 * axis));
+    values.forEach((value, axis) =>
+      profile.writeInt32BE(Math.round(value * 0x10000), offset + 8 + 4 * axis),
+    );
   });
   const header = [0xff, 0xe2, 0, profile.length + 16, ...Buffer.from('ICC_PROFILE\0'), 1, 1];
   return Uint8Array.from([...header, ...profile]);

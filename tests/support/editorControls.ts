@@ -9,7 +9,14 @@ const THUMB_SIZE = 26;
 
 /** Sends one drag. The first and last events start and end it; the others are its updates. */
 export async function dragControl(testId, events) {
-  await act(async () => fireGestureHandler(getByGestureTestId(testId), [events[0], events[0], ...events, events.at(-1)]));
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId(testId), [
+      events[0],
+      events[0],
+      ...events,
+      events.at(-1),
+    ]),
+  );
   await advanceTime(50);
 }
 
@@ -17,6 +24,10 @@ export async function dragControl(testId, events) {
 export function dragSlider(name, values) {
   const { props } = screen.getByRole('adjustable', { name });
   const [minimum, maximum] = [props['aria-valuemin'], props['aria-valuemax']];
-  const getX = (value) => THUMB_SIZE / 2 + ((value - minimum) / (maximum - minimum)) * (SLIDER_WIDTH - THUMB_SIZE);
-  return dragControl(`${name} slider`, values.map((value) => ({ x: getX(value) })));
+  const getX = (value) =>
+    THUMB_SIZE / 2 + ((value - minimum) / (maximum - minimum)) * (SLIDER_WIDTH - THUMB_SIZE);
+  return dragControl(
+    `${name} slider`,
+    values.map((value) => ({ x: getX(value) })),
+  );
 }

@@ -5,7 +5,12 @@ import { editTable } from '@/data/editRepository';
 import { createGridPhoto } from '@/domain/editor/grid';
 import { createRecipe } from '@/domain/editor/recipe';
 import { getLocalTime } from '@/domain/time';
-import { createTestContext, getScenario, listFilePaths, takePhoto } from '@tests/support/testContext';
+import {
+  createTestContext,
+  getScenario,
+  listFilePaths,
+  takePhoto,
+} from '@tests/support/testContext';
 import { createSolidJpeg } from '@tests/support/testImages';
 
 import { removeCaptures } from '../capture/removeCaptures';
@@ -40,7 +45,10 @@ beforeEach(async () => {
 
 test('an edit of a pending capture is kept, and the source stays pending', async () => {
   const output = await saveEdit(context, createEdit());
-  expect(await findCapture(context.database, output.id)).toMatchObject({ status: 'kept', isEdit: true });
+  expect(await findCapture(context.database, output.id)).toMatchObject({
+    status: 'kept',
+    isEdit: true,
+  });
   expect(await findCapture(context.database, source.id)).toEqual({ ...source, status: 'pending' });
 });
 
@@ -61,7 +69,9 @@ test('an edit has the GPS tags of its source while Save location is on', async (
   setSaveLocation(true);
   const output = await saveEdit(context, createEdit());
   expect(output).toMatchObject(COORDINATES);
-  expect(await readCoordinates(await context.services.fileStorage.readBytes(output.localUri))).toEqual(COORDINATES);
+  expect(
+    await readCoordinates(await context.services.fileStorage.readBytes(output.localUri)),
+  ).toEqual(COORDINATES);
 });
 
 test.each([
@@ -71,7 +81,9 @@ test.each([
   setSaveLocation(saveLocation);
   const output = await saveEdit(context, createEdit(getChanges()));
   expect(output).toMatchObject({ latitude: null, longitude: null });
-  expect(await readCoordinates(await context.services.fileStorage.readBytes(output.localUri))).toBeUndefined();
+  expect(
+    await readCoordinates(await context.services.fileStorage.readBytes(output.localUri)),
+  ).toBeUndefined();
 });
 
 test('an edit that shows the whole source keeps its watermark text', async () => {
@@ -98,7 +110,14 @@ test('the edit remains when its source is deleted, and its row goes with its out
 
 test.each([
   ['missing_file', () => context.services.fileStorage.remove(source.localUri)],
-  ['corrupt_image', () => context.services.fileStorage.writeBytes(source.localUri, createSolidJpeg('red').slice(0, 700))],
+  [
+    'corrupt_image',
+    () =>
+      context.services.fileStorage.writeBytes(
+        source.localUri,
+        createSolidJpeg('red').slice(0, 700),
+      ),
+  ],
   ['storage_full', () => (getScenario(context).storage = 'low')],
   ['storage_full', () => (getScenario(context).storage = 'full')],
 ])('a save that fails with %s leaves no row and no file (%#)', async (code, causeFailure) => {

@@ -16,7 +16,9 @@ function transformColor(settings, [red, green, blue]) {
 const approximate = (values) => values.map((value) => expect.closeTo(value, 6));
 
 test.each([null, ...FILTER_IDS])('filter %s at intensity 0 is the identity', (filterId) => {
-  expect(createColorMatrix({ ...NEUTRAL_COLORS, filterId, filterIntensity: 0 })).toEqual(IDENTITY_MATRIX);
+  expect(createColorMatrix({ ...NEUTRAL_COLORS, filterId, filterIntensity: 0 })).toEqual(
+    IDENTITY_MATRIX,
+  );
 });
 
 test('intensity 50 lies halfway between the original and the full filter', () => {
@@ -38,12 +40,15 @@ test('any two filters differ visibly on skin, sky or shadow', () => {
   }
 });
 
-test.each(FILTER_IDS.filter((id) => id !== 'mono'))('%s keeps the hue order of skin', (filterId) => {
-  const [red, green, blue] = transformColor({ filterId }, SKIN);
-  expect(red).toBeLessThan(1);
-  expect(red).toBeGreaterThan(green);
-  expect(green).toBeGreaterThan(blue);
-});
+test.each(FILTER_IDS.filter((id) => id !== 'mono'))(
+  '%s keeps the hue order of skin',
+  (filterId) => {
+    const [red, green, blue] = transformColor({ filterId }, SKIN);
+    expect(red).toBeLessThan(1);
+    expect(red).toBeGreaterThan(green);
+    expect(green).toBeGreaterThan(blue);
+  },
+);
 
 test('the adjustments apply to the result of the filter', () => {
   const adjustments = { brightness: 30, contrast: -20, saturation: 40 };

@@ -22,12 +22,17 @@ const anyOffset = fc.record({ x: anyDistance, y: anyDistance });
 const anyCorner = fc.record({ x: fc.constantFrom(0, 1), y: fc.constantFrom(0, 1) });
 const anyStep = fc.oneof(
   fc.constant(rotateClockwise),
-  fc.constantFrom('free', ...Object.keys(RATIOS)).map((aspect) => (recipe) => applyCropAspect(recipe, aspect)),
+  fc
+    .constantFrom('free', ...Object.keys(RATIOS))
+    .map((aspect) => (recipe) => applyCropAspect(recipe, aspect)),
   anyOffset.map((offset) => (recipe) => ({ crop: moveCrop(recipe.crop, offset) })),
   anyDistance.map((power) => (recipe) => ({ crop: scaleCrop(recipe.crop, 4 ** power) })),
-  fc.tuple(anyCorner, anyOffset).map(([corner, offset]) => (recipe) => ({ crop: dragCropCorner(recipe, corner, offset) })),
+  fc
+    .tuple(anyCorner, anyOffset)
+    .map(([corner, offset]) => (recipe) => ({ crop: dragCropCorner(recipe, corner, offset) })),
 );
-const applySteps = (steps, start = RECIPE) => steps.reduce((recipe, step) => ({ ...recipe, ...step(recipe) }), start);
+const applySteps = (steps, start = RECIPE) =>
+  steps.reduce((recipe, step) => ({ ...recipe, ...step(recipe) }), start);
 const anyRecipe = fc.array(anyStep, { maxLength: 12 }).map((steps) => applySteps(steps));
 
 test('the crop stays inside the frame and above the minimum size', () => {
@@ -50,14 +55,22 @@ test('a fixed aspect ratio survives dragging and rotating', () => {
   );
 });
 
-test.each([-20, -0.5, 0, 3, 12.5])('a square crop is exactly square at %s°', (straightenDegrees) => {
-  const recipe = { ...RECIPE, ...applyCropAspect(RECIPE, '1:1'), straightenDegrees };
-  const { width, height } = getCropPixels(recipe.crop, getFrameSize(recipe));
-  expect(width).toBe(height);
-});
+test.each([-20, -0.5, 0, 3, 12.5])(
+  'a square crop is exactly square at %s°',
+  (straightenDegrees) => {
+    const recipe = { ...RECIPE, ...applyCropAspect(RECIPE, '1:1'), straightenDegrees };
+    const { width, height } = getCropPixels(recipe.crop, getFrameSize(recipe));
+    expect(width).toBe(height);
+  },
+);
 
 test('dragging a corner leaves the opposite corner in position', () => {
-  expect(dragCropCorner(RECIPE, { x: 0, y: 1 }, { x: 0.25, y: -0.5 })).toEqual({ x: 0.25, y: 0, width: 0.75, height: 0.5 });
+  expect(dragCropCorner(RECIPE, { x: 0, y: 1 }, { x: 0.25, y: -0.5 })).toEqual({
+    x: 0.25,
+    y: 0,
+    width: 0.75,
+    height: 0.5,
+  });
 });
 
 test('four quarter turns restore the crop', () => {
@@ -66,8 +79,14 @@ test('four quarter turns restore the crop', () => {
 });
 
 test.each([
-  [{ x: 35, y: 35 }, { x: 0, y: 0 }],
-  [{ x: 75, y: 42 }, { x: 1, y: 0 }],
+  [
+    { x: 35, y: 35 },
+    { x: 0, y: 0 },
+  ],
+  [
+    { x: 75, y: 42 },
+    { x: 1, y: 0 },
+  ],
   [{ x: 50, y: 50 }, null],
   [{ x: 5, y: 5 }, null],
 ])('a touch at %j on a small crop finds the corner %j', (point, expectedCorner) => {

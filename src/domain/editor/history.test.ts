@@ -8,7 +8,8 @@ const REDO = { type: 'redo' };
 const RESET = { type: 'reset' };
 
 const createChange = (changes) => ({ type: 'change', changes });
-const applyActions = (actions, history = createHistory(SOURCE)) => actions.reduce(reduceHistory, history);
+const applyActions = (actions, history = createHistory(SOURCE)) =>
+  actions.reduce(reduceHistory, history);
 
 const anyChanges = fc.record(
   {
@@ -19,7 +20,9 @@ const anyChanges = fc.record(
   { requiredKeys: [], noNullPrototype: true },
 );
 const anyHistory = fc
-  .array(fc.oneof(anyChanges.map(createChange), fc.constantFrom(UNDO, REDO, RESET)), { maxLength: 30 })
+  .array(fc.oneof(anyChanges.map(createChange), fc.constantFrom(UNDO, REDO, RESET)), {
+    maxLength: 30,
+  })
   .map((actions) => applyActions(actions));
 
 test('redo inverts any number of undo steps', () => {
@@ -52,12 +55,18 @@ test('undoing every step leaves no changes', () => {
 });
 
 test('a change after an undo drops the redo steps', () => {
-  const history = applyActions([createChange({ contrast: 5 }), UNDO, createChange({ contrast: 9 })]);
+  const history = applyActions([
+    createChange({ contrast: 5 }),
+    UNDO,
+    createChange({ contrast: 9 }),
+  ]);
   expect(history.future).toEqual([]);
 });
 
 test('a change to equal values adds no step, whatever the key order', () => {
-  expect(applyActions([createChange({ crop: { height: 1, width: 1, y: 0, x: 0 } })]).past).toEqual([]);
+  expect(applyActions([createChange({ crop: { height: 1, width: 1, y: 0, x: 0 } })]).past).toEqual(
+    [],
+  );
 });
 
 test('reset can be undone', () => {

@@ -43,7 +43,10 @@ test('three taps from the viewer open the share sheet with the filtered photo', 
   await pressControl('Mono', 'radio');
   await pressControl('Share');
 
-  const [red, green, blue] = decodePixels(context.services.sharing.sharedFiles[0].bytes).getRgb(9, 9);
+  const [red, green, blue] = decodePixels(context.services.sharing.sharedFiles[0].bytes).getRgb(
+    9,
+    9,
+  );
   expect([green, blue]).toEqual([red, red]);
   expect(await countCaptures(context.database, 'kept')).toBe(1);
 });
@@ -92,7 +95,9 @@ test('dragging a corner crops the saved photo, which the viewer then shows', asy
 test('a screen reader can resize the crop', async () => {
   await openEditor();
   await pressControl('Crop', 'tab');
-  fireEvent(screen.getByLabelText(/^Crop area/), 'accessibilityAction', { nativeEvent: { actionName: 'Shrink' } });
+  fireEvent(screen.getByLabelText(/^Crop area/), 'accessibilityAction', {
+    nativeEvent: { actionName: 'Shrink' },
+  });
   expect(screen.getByLabelText('Crop area, 87% wide, 87% high')).toBeOnTheScreen();
 });
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -86,17 +85,15 @@ function GridCell({ editor, index, rect, isSelected, onPress }: GridCellProps) {
 
 /** Dragging moves a photo in its cell, pinching zooms it, and tapping two photos swaps them. */
 export function GridOverlay({ editor, size }: { editor: RecipeEditor; size: Size }) {
-  const { gridPhotos } = editor.recipe;
-  const [selection, setSelection] = useState<{ index: number; photos: GridPhoto[] } | null>(null);
-  // Any change to the grid ends the selection.
-  const selectedIndex = selection?.photos === gridPhotos ? selection.index : null;
+  const { recipe, selectedIndex, selectGridPhoto } = editor;
+  const { gridPhotos } = recipe;
   const layout = layOutGrid(gridPhotos);
   const bounds = fitRect(layout.size, size);
   const scale = bounds.width / layout.size.width;
 
   function selectPhoto(index: number) {
-    if (selectedIndex === null) return setSelection({ index, photos: gridPhotos });
-    setSelection(null);
+    if (selectedIndex === null) return selectGridPhoto(index);
+    selectGridPhoto(null);
     editor.change({ gridPhotos: swapGridPhotos(gridPhotos, selectedIndex, index) });
   }
 

@@ -1,12 +1,6 @@
 'worklet';
 
-import {
-  Skia,
-  TextAlign,
-  TextDirection,
-  type SkCanvas,
-  type SkParagraph,
-} from '@shopify/react-native-skia';
+import { Skia, TextAlign, type SkCanvas, type SkParagraph } from '@shopify/react-native-skia';
 
 import { layOutEdit } from '@/domain/editor/layout';
 import type { Recipe } from '@/domain/editor/recipe';
@@ -23,11 +17,6 @@ const MAX_FONT_SIZE = 36;
 const MIN_FONT_SIZE = 4;
 const INK_COLOR = '#33302B';
 
-/** The first letter is Hebrew, Arabic, Syriac, Thaana or N'Ko. */
-function isRightToLeft(text: string): boolean {
-  return /^\P{L}*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u.test(text);
-}
-
 /**
  * Returns the postcard's caption in the largest font that fits, or null when there is none.
  * The caller disposes it.
@@ -36,10 +25,7 @@ export function layOutCaption(fonts: FontSet, recipe: Recipe): SkParagraph | nul
   const { captionBox } = layOutEdit(recipe);
   if (!captionBox || recipe.caption === '') return null;
   const width = (TEXT_WIDTH_FRACTION * BOX_HEIGHT * captionBox.width) / captionBox.height;
-  const paragraphStyle = {
-    textAlign: TextAlign.Center,
-    textDirection: isRightToLeft(recipe.caption) ? TextDirection.RTL : TextDirection.LTR,
-  };
+  const paragraphStyle = { textAlign: TextAlign.Center };
   for (let fontSize = MAX_FONT_SIZE; ; fontSize -= 2) {
     const textStyle = {
       color: Skia.Color(INK_COLOR),

@@ -1,12 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
-
-import { Slider } from '@/components/Slider';
-import { Text } from '@/components/Text';
-import { MAX_STRAIGHTEN_DEGREES } from '@/domain/editor/recipe';
-import { spacing } from '@/theme';
+import { MAX_STRAIGHTEN_DEGREES, type Recipe } from '@/domain/editor/recipe';
 
 import type { RecipeEditor } from '../useRecipeEditor';
+import { DraftSlider } from './DraftSlider';
 
 function formatSigned(value: number): string {
   return value > 0 ? `+${value}` : String(value).replace('-', '−');
@@ -28,38 +23,18 @@ const SLIDERS = {
   },
 };
 
-/** Changes the draft during a drag, and adds one undo step at its end. */
-export function RecipeSlider({
-  editor,
-  field,
-}: {
-  editor: RecipeEditor;
-  field: keyof typeof SLIDERS;
-}) {
-  const { recipe, draft, change } = editor;
-  const liveValue = useSharedValue(recipe[field]);
-  useAnimatedReaction(
-    () => liveValue.get(),
-    (value) => {
-      if (value !== draft.get()[field]) draft.set({ ...draft.get(), [field]: value });
-    },
-  );
+export function RecipeSlider(props: { editor: RecipeEditor; field: keyof typeof SLIDERS }) {
+  const { editor, field } = props;
+  const getChanges = (value: number): Partial<Recipe> => {
+    'worklet';
+    return { [field]: value };
+  };
   return (
-    <View style={styles.row}>
-      <Text variant="secondary" color="secondaryText" isCompact aria-hidden style={styles.label}>
-        {SLIDERS[field].label}
-      </Text>
-      <Slider
-        {...SLIDERS[field]}
-        value={recipe[field]}
-        liveValue={liveValue}
-        onChangeEnd={(value) => change({ [field]: value })}
-      />
-    </View>
+    <DraftSlider
+      {...SLIDERS[field]}
+      editor={editor}
+      value={editor.recipe[field]}
+      getChanges={getChanges}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', paddingHorizontal: spacing.lg },
-  label: { minWidth: 72 },
-});

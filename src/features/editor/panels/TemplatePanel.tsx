@@ -8,6 +8,7 @@ import type { RecipeEditor } from '../useRecipeEditor';
 import { CaptionSheet } from './CaptionSheet';
 import { PanelHint } from './PanelHint';
 import { ThumbnailStrip, type ThumbnailOption } from './ThumbnailStrip';
+import { ZoomSlider } from './ZoomSlider';
 
 const SINGLE_TEMPLATES = [
   { template: 'none', label: 'None' },
@@ -59,7 +60,7 @@ export function TemplatePanel(props: TemplatePanelProps) {
       },
     },
     grid: {
-      text: 'Drag to move, pinch to zoom. Tap two photos to swap.',
+      text: 'Drag a photo to move it. Tap it to zoom or swap.',
       action: { label: 'Change', onPress: () => onPickPhotos(gridPhotos.length) },
     },
   };
@@ -71,7 +72,11 @@ export function TemplatePanel(props: TemplatePanelProps) {
 
   return (
     <>
-      <PanelHint {...hints[template]} />
+      {editor.selectedIndex === null ? (
+        <PanelHint {...hints[template]} />
+      ) : (
+        <ZoomSlider key={editor.selectedIndex} editor={editor} index={editor.selectedIndex} />
+      )}
       <ThumbnailStrip label="Template" options={listOptions(props)} images={images} isMatted />
       {isEditingCaption && <CaptionSheet caption={caption} onClose={applyCaption} />}
     </>
