@@ -10,7 +10,7 @@ import {
 } from '@shopify/react-native-skia';
 
 import { createAppError } from '@/domain/errors';
-import { limitSize, scaleSize, type Size } from '@/domain/geometry';
+import { limitSize, type Size } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
 import type { PhotoMetadata } from '@/domain/photoMetadata';
 import type { StillSource } from '@/domain/still';
@@ -19,7 +19,7 @@ import { createExifSegment, replaceJpegMetadata } from '@/export/exif';
 import { assembleJpeg, parseJpeg } from '@/export/jpeg';
 
 import { runWithDisposal } from './disposal';
-import { decodeImage, encodeJpeg, getImageSize, renderImage, resizeImage } from './images';
+import { decodeImage, encodeJpeg, getImageSize, renderImage } from './images';
 import { measureSharpness } from './sharpness';
 import { drawWatermark } from './watermark';
 
@@ -110,14 +110,11 @@ export function encodeThumbnail(
 ): Uint8Array {
   const size = limitSize(getImageSize(image), THUMBNAIL_SIDE);
   return runWithDisposal((track) => {
-    // Four bilinear samples for each thumbnail pixel cost far less than reading every pixel.
-    const sampleSize = limitSize(scaleSize(size, 2), Math.max(image.width(), image.height()));
-    const samples = renderImage(context, sampleSize, (canvas) => {
-      canvas.scale(sampleSize.width / image.width(), sampleSize.height / image.height());
-      canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.None);
+    const thumbnail = renderImage(context, size, (canvas) => {
+      canvas.scale(size.width / image.width(), size.height / image.height());
+      canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
     });
-    const thumbnail = track(resizeImage(context, track(samples), size));
-    const { imageSegments } = parseJpeg(encodeJpeg(thumbnail, THUMBNAIL_QUALITY));
+    const { imageSegments } = parseJpeg(encodeJpeg(track(thumbnail), THUMBNAIL_QUALITY));
     return assembleJpeg(colorProfile, imageSegments);
   });
 }
@@ -158,7 +155,7 @@ export function finishStill(
 
 /**
  * The image job for an unprocessed still. Without a watermark, a JPEG keeps its compressed data.
- * Disposes a frame's image.
+ * The input stays valid, so that the worker can repeat the job.
  */
 export function encodeStill(
   context: ImagingContext,
@@ -174,7 +171,7 @@ export function encodeStill(
       };
     }
     const decoded = decodeUnmirrored(source);
-    track(decoded.image);
+    if (source.type === 'jpeg') track(decoded.image);
     return finishStill(context, createStillContent(source, decoded), options);
   });
 }

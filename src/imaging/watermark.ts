@@ -110,7 +110,8 @@ function saveOutlinedLayer(
   const inner = track(Skia.ImageFilter.MakeDropShadow(0, 0, 0.6, 0.6, color, null));
   const paint = track(Skia.Paint());
   paint.setImageFilter(track(Skia.ImageFilter.MakeDropShadow(0, 0, 1, 1, color, inner)));
-  canvas.saveLayer(paint, bounds);
+  // The native saveLayer reads a plain rectangle object after freeing it.
+  canvas.saveLayer(paint, track(Skia.XYWHRect(bounds.x, bounds.y, bounds.width, bounds.height)));
 }
 
 /**

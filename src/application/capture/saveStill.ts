@@ -64,7 +64,7 @@ export function saveStill(context: AppContext, request: StillRequest): Promise<C
   });
 }
 
-/** Saves a still that needs no processing besides its watermark. */
+/** Saves a still that needs no processing besides its watermark. Disposes a frame's image. */
 export function savePhoto(
   context: AppContext,
   source: StillSource,
@@ -75,5 +75,7 @@ export function savePhoto(
     captureContext,
     fields,
     render: (options) => context.services.imageWorker.run(encodeStill, { source, options }),
+  }).finally(() => {
+    if (source.type === 'frame') source.image.dispose();
   });
 }
