@@ -29,13 +29,13 @@ const MINIMUM_SIDE_BINS = 9;
 const OVERSHOOT_BINS = 5;
 const MINIMUM_SUPPORT = 0.2;
 const NEUTRAL_SUPPORT = 0.5;
-const OVERSHOOT_PENALTY = 0.45;
+const OVERSHOOT_PENALTY = 0.4;
 const MINIMUM_AREA_FRACTION = 0.04;
-const OUTLINES_PER_CANDIDATE = 12;
+const OUTLINES_PER_CANDIDATE = 25;
 const MAXIMUM_SKEW = 0.25;
 const MAXIMUM_FRAME_BORDER_COUNT = 2;
 /** Relative to the square root of the area. */
-const DUPLICATE_DISTANCE = 0.03;
+const DUPLICATE_DISTANCE = 0.04;
 
 function getCosine(first: SupportedLine, second: SupportedLine): number {
   return first.directionX * second.directionX + first.directionY * second.directionY;

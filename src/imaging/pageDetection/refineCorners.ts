@@ -1,6 +1,6 @@
 'worklet';
 
-import { clamp, type Point, type Quad } from '@/domain/geometry';
+import { clamp, type Point, type Quad, type Size } from '@/domain/geometry';
 import type { LumaImage } from '@/domain/still';
 
 import { getDistance, isConvexQuad } from '../pageRendering/perspective';
@@ -123,11 +123,21 @@ function findStraightPath(responses: Float32Array[], radius: number): number[] {
   return best.path;
 }
 
+function isOnFrameBorder(start: Point, end: Point, size: Size): boolean {
+  const isNear = (axis: keyof Point, border: number) =>
+    Math.abs(start[axis] - border) < 1 && Math.abs(end[axis] - border) < 1;
+  return isNear('x', 0) || isNear('x', size.width) || isNear('y', 0) || isNear('y', size.height);
+}
+
 /** Follows the edge near the side, and returns its tangents at `start` and at `end`. */
 function traceSide(planes: LumaImage[], start: Point, end: Point, radius: number): Line[] {
   const length = getDistance(start, end);
   const directionX = (end.x - start.x) / length;
   const directionY = (end.y - start.y) / length;
+  const side = { ...start, directionX, directionY };
+  // Where the frame cuts the page there is no edge, and print would attract the trace.
+  if (isOnFrameBorder(start, end, planes[0])) return [side, side];
+
   const frame = { start, end, inward: { x: -directionY, y: directionX }, radius };
   const responses = Array.from({ length: STATION_COUNT }, (_, station) =>
     measureResponses(planes, frame, station),
@@ -146,7 +156,7 @@ function traceSide(planes: LumaImage[], start: Point, end: Point, radius: number
   return [trace.slice(0, END_STATION_COUNT), trace.slice(-END_STATION_COUNT)].map((points) =>
     getMean(points.map((point) => point.strength)) >= MINIMUM_RESPONSE
       ? fitLine(isCurved ? points : trace)
-      : { ...start, directionX, directionY },
+      : side,
   );
 }
 

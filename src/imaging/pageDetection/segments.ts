@@ -30,6 +30,7 @@ const MINIMUM_MAGNITUDE = 8;
 const HALF_STRENGTH_MAGNITUDE = 11;
 const MINIMUM_ALIGNMENT = Math.cos(Math.PI / 11);
 const MINIMUM_PIXEL_COUNT = 7;
+const GAP_LENGTH = 4;
 const STEP_DISTANCE = 3;
 
 function createEdgeMap(image: LumaImage): EdgeMap {
@@ -82,17 +83,21 @@ function createEdgeMap(image: LumaImage): EdgeMap {
 }
 
 /** Removes from `edges` the connected pixels whose gradient agrees with that at `seedIndex`. */
-function growChain(edges: EdgeMap, seedIndex: number, neighborOffsets: number[]): number[] {
+function growChain(edges: EdgeMap, seedIndex: number, width: number): number[] {
   const { gradientsX, gradientsY, isEdge } = edges;
   const minimumSquaredAlignment = MINIMUM_ALIGNMENT * MINIMUM_ALIGNMENT;
   const chain = [seedIndex];
   let sumX = gradientsX[seedIndex];
   let sumY = gradientsY[seedIndex];
+  // The last two offsets lead along the edge, across a gap where another edge meets it.
+  const gapScale = GAP_LENGTH / Math.hypot(sumX, sumY);
+  const gap = Math.round(sumX * gapScale) * width - Math.round(sumY * gapScale);
+  const offsets = [-width - 1, -width, -width + 1, -1, 1, width - 1, width, width + 1, gap, -gap];
   isEdge[seedIndex] = 0;
   for (let position = 0; position < chain.length; position++) {
     const origin = chain[position];
-    for (let neighbor = 0; neighbor < 8; neighbor++) {
-      const index = origin + neighborOffsets[neighbor];
+    for (let neighbor = 0; neighbor < offsets.length; neighbor++) {
+      const index = origin + offsets[neighbor];
       if (!isEdge[index]) continue;
       const x = gradientsX[index];
       const y = gradientsY[index];
@@ -156,14 +161,12 @@ function fitSegment(edges: EdgeMap, chain: number[], image: LumaImage): Segment 
 
 /** Returns the straight edges of `image`. Texture and text yield few, since their edges are short. */
 export function findSegments(image: LumaImage): Segment[] {
-  const { width } = image;
   const edges = createEdgeMap(image);
   const { edgeIndices, isEdge } = edges;
-  const neighborOffsets = [-width - 1, -width, -width + 1, -1, 1, width - 1, width, width + 1];
   const segments: Segment[] = [];
   for (let position = 0; position < edgeIndices.length; position++) {
     if (!isEdge[edgeIndices[position]]) continue;
-    const chain = growChain(edges, edgeIndices[position], neighborOffsets);
+    const chain = growChain(edges, edgeIndices[position], image.width);
     if (chain.length >= MINIMUM_PIXEL_COUNT) segments.push(fitSegment(edges, chain, image));
   }
   return segments;

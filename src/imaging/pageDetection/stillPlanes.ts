@@ -8,8 +8,7 @@ import type { LumaImage } from '@/domain/still';
 
 import { runWithDisposal } from '../disposal';
 import { getImageSize, readRgbaPixels, resizeImage } from '../images';
-import { closeImage } from '../pageRendering/closeImage';
-import { extractPlane, LUMA_MIX, type ChannelMix } from '../pageRendering/planes';
+import { closePixels, extractPlane, LUMA_MIX, type ChannelMix } from '../pageRendering/planes';
 
 /** One photo at the scales and in the channels where different page edges show. */
 export interface StillPlanes {
@@ -41,14 +40,17 @@ export function createStillPlanes(context: ImagingContext, photo: SkImage): Stil
     const fine = resize(photo, FINE_SIDE);
     const medium = resize(fine, FINE_SIDE / 2);
     const coarse = resize(medium, FINE_SIDE / 4);
-    const closed = track(closeImage(context, medium, CLOSING_RADIUS));
-    const chroma = resize(medium, FINE_SIDE / 3);
+    const reduced = resize(medium, FINE_SIDE / 3);
+    const reducedLuma = readPlane(reduced, LUMA_MIX);
     return {
       fineLuma: readPlane(fine, LUMA_MIX),
       luma: readPlane(medium, LUMA_MIX),
-      closedLuma: readPlane(resize(closed, FINE_SIDE / 3), LUMA_MIX),
+      closedLuma: {
+        ...reducedLuma,
+        pixels: closePixels(reducedLuma.pixels, reducedLuma, CLOSING_RADIUS),
+      },
       coarseLuma: readPlane(coarse, LUMA_MIX),
-      chroma: CHROMA_MIXES.map((mix) => readPlane(chroma, mix)),
+      chroma: CHROMA_MIXES.map((mix) => readPlane(reduced, mix)),
     };
   });
 }

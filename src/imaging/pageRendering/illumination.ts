@@ -2,25 +2,46 @@
 
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { limitSize, type Size } from '@/domain/geometry';
+import { limitSize, scaleSize, type Size } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
 import type { LumaImage } from '@/domain/still';
 
 import { runWithDisposal } from '../disposal';
 import { createRgbaImage, getImageSize, readRgbaPixels, resizeImage } from '../images';
-import { closeImage } from './closeImage';
-import { extractPlane, getQuantile, LUMA_MIX } from './planes';
+import { closePixels, extractPlane, getQuantile, LUMA_MIX } from './planes';
 
-const CLOSING_SIDE = 640;
-const CLOSING_RADIUS = 5;
 const MAP_SIDE = 160;
+const BLOCK_SIDE = 4;
+const CLOSING_RADIUS = 1;
 /** An enclosed area darker than this fraction of its surroundings is print, not shadow. */
 const ENCLOSED_PRINT_RATIO = 0.92;
 const DARKEST_SHADOW_RATIO = 0.33;
 const MAXIMUM_TINT_DIFFERENCE = 0.22;
 const MAXIMUM_PAPER_SATURATION = 0.55;
 const MINIMUM_PAPER_FRACTION = 0.2;
+const LIGHT_INK_MOMENT = 200;
 const MINIMUM_UNIFORM_LEVEL = 200;
+
+/** Reduces each block to its brightest pixel, which is the paper between strokes of print. */
+function poolBrightest(rgbaPixels: Uint8Array, luma: LumaImage): Uint8Array {
+  const { pixels, width, height } = luma;
+  const pooled = new Uint8Array(rgbaPixels.length / (BLOCK_SIDE * BLOCK_SIDE));
+  let target = 0;
+  for (let top = 0; top < height; top += BLOCK_SIDE) {
+    for (let left = 0; left < width; left += BLOCK_SIDE) {
+      let brightest = top * width + left;
+      for (let y = top; y < top + BLOCK_SIDE; y++) {
+        for (let index = y * width + left, end = index + BLOCK_SIDE; index < end; index++) {
+          if (pixels[index] > pixels[brightest]) brightest = index;
+        }
+      }
+      for (let channel = 0; channel < 4; channel++) {
+        pooled[target++] = rgbaPixels[brightest * 4 + channel];
+      }
+    }
+  }
+  return pooled;
+}
 
 /** Raises each dark area that is not connected to the border to the level of its surroundings. */
 function fillHoles(image: LumaImage): Uint8Array {
@@ -122,7 +143,7 @@ function hasLightInk(image: LumaImage): boolean {
     const contrast = pixels[index] - (pixels[index - 4 * width] + pixels[index + 4 * width]) / 2;
     moment += contrast * contrast * contrast;
   }
-  return moment > 200 * count;
+  return moment > LIGHT_INK_MOMENT * count;
 }
 
 /**
@@ -131,11 +152,11 @@ function hasLightInk(image: LumaImage): boolean {
  */
 export function estimateIllumination(context: ImagingContext, page: SkImage): SkImage {
   return runWithDisposal((track) => {
-    const closingSize = limitSize(getImageSize(page), CLOSING_SIDE);
-    const size = limitSize(closingSize, MAP_SIDE);
-    const reduced = track(resizeImage(context, page, closingSize));
-    const closed = track(closeImage(context, reduced, CLOSING_RADIUS));
-    const rgbaPixels = readRgbaPixels(track(resizeImage(context, closed, size)));
+    const size = limitSize(getImageSize(page), MAP_SIDE);
+    const detailSize = scaleSize(size, BLOCK_SIDE);
+    const detailPixels = readRgbaPixels(track(resizeImage(context, page, detailSize)));
+    const detailLuma = extractPlane(detailPixels, detailSize, LUMA_MIX);
+    const rgbaPixels = closePixels(poolBrightest(detailPixels, detailLuma), size, CLOSING_RADIUS);
     const luma = extractPlane(rgbaPixels, size, LUMA_MIX);
     const paperColor = getPaperColor(rgbaPixels, luma);
     const mask = erodeMask(createPaperMask(rgbaPixels, luma, paperColor), size.width);
@@ -143,7 +164,7 @@ export function estimateIllumination(context: ImagingContext, page: SkImage): Sk
     const isLightPaper =
       Math.min(...paperColor) >= (1 - MAXIMUM_PAPER_SATURATION) * Math.max(...paperColor) &&
       mask.reduce((sum, value) => sum + value, 0) >= MINIMUM_PAPER_FRACTION * mask.length &&
-      !hasLightInk(extractPlane(readRgbaPixels(reduced), closingSize, LUMA_MIX));
+      !hasLightInk(detailLuma);
     if (!isLightPaper) {
       const level = Math.max(MINIMUM_UNIFORM_LEVEL, getQuantile(luma.pixels, 0.99), ...paperColor);
       return createRgbaImage(new Uint8Array([level, level, level, 255]), { width: 1, height: 1 });

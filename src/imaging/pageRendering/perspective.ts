@@ -15,7 +15,7 @@ export interface RectangleEstimate {
 /** A phone's main lens, about 27 mm equivalent, relative to the longer image side. */
 const TYPICAL_FOCAL_LENGTH = 0.78;
 const LOG_FOCAL_LENGTH_DEVIATION = 0.25;
-const SKEW_DEVIATION = 0.012;
+const SKEW_DEVIATION = 0.02;
 const FOCAL_LENGTH_FACTORS = Array.from({ length: 41 }, (_, index) => 1.05 ** (index - 14));
 
 export function getDistance(first: Point, second: Point): number {

@@ -2,7 +2,7 @@
 
 import { FilterMode, MipmapMode, Skia, type SkImage } from '@shopify/react-native-skia';
 
-import { limitSize, scaleSize, type Quad, type Size } from '@/domain/geometry';
+import { clamp, limitSize, scaleSize, type Quad, type Size } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
 import type { PageLook } from '@/domain/pageLook';
 
@@ -35,6 +35,9 @@ export interface RenderedPage extends Size {
 /** A4 at 200 dpi. */
 const MAXIMUM_PIXEL_COUNT = 1654 * 2339;
 const MAXIMUM_SIDE = 4096;
+/** A tilt of 60°. */
+const MAXIMUM_FORESHORTENING = 2;
+const HALF_CONFIDENCE_SKEW = 0.12;
 /** Bilinear sampling aliases beyond this reduction. */
 const MAXIMUM_WARP_REDUCTION = 2;
 const TARGET_BYTE_COUNT = 350_000;
@@ -48,7 +51,16 @@ function getFullPageSize(quad: Quad, imageSize: Size): Size {
   const [top, right, bottom, left] = corners.map((corner, index) =>
     getDistance(corner, corners[(index + 1) % 4]),
   );
-  const { aspectRatio } = estimateRectangle(corners, imageSize);
+  const sideRatio = (top + bottom) / (left + right);
+  const rectangle = estimateRectangle(corners, imageSize);
+  const foreshortening = clamp(
+    rectangle.aspectRatio / sideRatio,
+    1 / MAXIMUM_FORESHORTENING,
+    MAXIMUM_FORESHORTENING,
+  );
+  // Corners that no rectangle explains, such as a freehand crop, keep their visible proportions.
+  const confidence = 1 / (1 + (rectangle.skew / HALF_CONFIDENCE_SKEW) ** 2);
+  const aspectRatio = sideRatio * foreshortening ** confidence;
   const height = Math.max(left, right, top / aspectRatio, bottom / aspectRatio);
   return { width: height * aspectRatio, height };
 }
