@@ -52,6 +52,7 @@ const UI_LIBRARIES = {
 };
 const UNSUPPORTED_IMPORTS = [
   { regex: '^date-fns$', message: 'Import date-fns/<function>: Metro does not tree-shake.' },
+  { regex: '^zod$', message: 'Import zod/v3, which adds 0.46 MB less to the bundle.' },
   { regex: '^@expo/vector-icons$', message: 'Use the Icon component.' },
   { regex: '^(node:|expo/fetch$)', message: 'Node and network modules are not allowed.' },
 ];

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import type { SqlValue } from '@/services/SqliteConnection';
 
@@ -16,7 +16,7 @@ export interface Table<Entity> {
 }
 
 /** Maps entities to the rows of a table whose columns have the names of the schema's fields. */
-export function defineTable<Schema extends z.ZodObject>(definition: {
+export function defineTable<Schema extends z.AnyZodObject>(definition: {
   name: string;
   schema: Schema;
   booleanColumns?: (keyof z.infer<Schema>)[];

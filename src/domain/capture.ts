@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const CAPTURE_MODES = ['photo', 'video', 'night', 'portrait', 'pro'] as const;
 export type CaptureMode = (typeof CAPTURE_MODES)[number];

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { CODE_FORMATS } from './codeFormat';
 import { PAYLOAD_TYPES } from './codes/payload';
@@ -12,13 +12,13 @@ const MAX_EXCERPT_LENGTH = 120;
 export const scanSummarySchema = z.object({
   id: z.string(),
   type: z.enum(['code', 'document']),
-  createdAt: z.iso.datetime(),
+  createdAt: z.string().datetime(),
   codeFormat: z.enum(CODE_FORMATS).nullable(),
   payloadType: z.enum(PAYLOAD_TYPES).nullable(),
   title: z.string(),
   /** The start of a document's text. */
   preview: z.string(),
-  pageCount: z.int().nonnegative(),
+  pageCount: z.number().int().nonnegative(),
 });
 export type ScanSummary = z.infer<typeof scanSummarySchema>;
 export type ScanType = ScanSummary['type'];

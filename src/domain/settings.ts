@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const settingsSchema = z.object({
   saveLocation: z.boolean(),
@@ -10,7 +10,7 @@ export const settingsSchema = z.object({
   gridOn: z.boolean(),
   levelOn: z.boolean(),
   watermarkOn: z.boolean(),
-  timerSeconds: z.literal([0, 3, 10]),
+  timerSeconds: z.union([z.literal(0), z.literal(3), z.literal(10)]),
   portraitBlur: z.enum(['low', 'medium', 'high']),
   documentAutoCapture: z.boolean(),
   /** Null follows the phone's language. */

@@ -71,6 +71,8 @@ async function applyVariant(page, { width, height, colorScheme }) {
   await page.evaluate(async () => {
     // Layout events, the resulting render and Skia's drawing each take a frame.
     for (let frame = 0; frame < 8; frame++) await new Promise(requestAnimationFrame);
+    // A lazy image in a covered screen would never finish decoding.
+    for (const image of document.images) image.loading = 'eager';
     await Promise.allSettled([...document.images].map((image) => image.decode()));
   });
 }

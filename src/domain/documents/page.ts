@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Quad } from '../geometry';
 import { PAGE_LOOKS } from '../pageLook';
@@ -18,21 +18,24 @@ export const WHOLE_IMAGE_QUAD: Quad = [
 ];
 
 const pointSchema = z.object({ x: z.number(), y: z.number() });
-const sizeSchema = z.object({ width: z.int().positive(), height: z.int().positive() });
+const sizeSchema = z.object({
+  width: z.number().int().positive(),
+  height: z.number().int().positive(),
+});
 
 export const scanPageSchema = z.object({
   id: z.string(),
   scanId: z.string(),
   /** Ascends through the document, with gaps where pages were removed. */
-  sortIndex: z.int(),
+  sortIndex: z.number().int(),
   /** Increases with each adjustment, so that the result of earlier work is discarded. */
-  revision: z.int(),
+  revision: z.number().int(),
   status: z.enum(['rendering', 'recognizing', 'ready', 'render_failed', 'recognition_failed']),
   /** The whole upright photo, without metadata. */
   source: sizeSchema.extend({ uri: z.string() }),
   quad: z.tuple([pointSchema, pointSchema, pointSchema, pointSchema]),
   look: z.enum(PAGE_LOOKS),
-  quarterTurns: z.int().min(0).max(3),
+  quarterTurns: z.number().int().min(0).max(3),
   script: settingsSchema.shape.ocrScript.unwrap(),
   /** Null before the first render, and of an earlier revision until a later one succeeds. */
   image: sizeSchema.extend({ uri: z.string(), thumbnailUri: z.string() }).nullable(),
