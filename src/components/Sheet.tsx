@@ -1,10 +1,16 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   FadeIn,
   FadeOut,
-  SlideInDown,
   SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
@@ -40,19 +46,22 @@ export interface SheetProps {
 function SheetPanel({ title, message, onClose, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const dragOffset = useSharedValue(0);
+  const offset = useSharedValue(useWindowDimensions().height);
   useBackButton(true, onClose);
 
+  // `SlideInDown` ends at the position measured at its start, which an opening keyboard covers.
+  useEffect(() => offset.set(withTiming(0, { duration: ANIMATION_MS })), [offset]);
+
   const drag = Gesture.Pan()
-    .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
+    .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
     .onEnd((event) => {
       if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
-      dragOffset.set(withTiming(0, { duration: ANIMATION_MS }));
+      offset.set(withTiming(0, { duration: ANIMATION_MS }));
     });
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+    <View style={styles.layer}>
       <Animated.View
         entering={FadeIn.duration(ANIMATION_MS)}
         exiting={FadeOut.duration(ANIMATION_MS)}
@@ -61,7 +70,6 @@ function SheetPanel({ title, message, onClose, children }: SheetProps) {
         <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.backdrop} />
       </Animated.View>
       <Animated.View
-        entering={SlideInDown.duration(ANIMATION_MS)}
         exiting={SlideOutDown.duration(ANIMATION_MS)}
         style={[styles.slide, { marginTop: insets.top + spacing.xl }]}
       >
@@ -69,7 +77,7 @@ function SheetPanel({ title, message, onClose, children }: SheetProps) {
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[styles.panel, { backgroundColor: colors.card }, dragStyle]}
+          style={[styles.panel, { backgroundColor: colors.card }, offsetStyle]}
         >
           <GestureDetector gesture={drag}>
             <View style={styles.header}>
@@ -89,12 +97,14 @@ function SheetPanel({ title, message, onClose, children }: SheetProps) {
           </ScrollView>
         </Animated.View>
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
 /** A bottom sheet, open for as long as it is rendered. */
 export function Sheet(props: SheetProps) {
+  // This runs before the portal's content mounts, so a field in the sheet can still take focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <ImmersiveTheme isEnabled={useIsDark()}>

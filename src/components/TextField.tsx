@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { countCharacters, truncateText } from '@/domain/text';
@@ -15,8 +16,21 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
 }
 
 export function TextField(props: TextFieldProps) {
-  const { label, value, onChangeText, maximumLength, errorMessage, style, ...rest } = props;
+  const {
+    label,
+    value: committedValue,
+    onChangeText,
+    maximumLength,
+    errorMessage,
+    style,
+    ...rest
+  } = props;
   const colors = useColors();
+  // In a sheet, `value` arrives one commit after the keystroke. `TextInput` would restore the
+  // previous text in between, which moves the cursor and ends an input method's composition.
+  const [edit, setEdit] = useState<{ baseValue: string; text: string } | null>(null);
+  if (edit && edit.baseValue !== committedValue) setEdit(null);
+  const value = edit?.text ?? committedValue;
   const characterCount = countCharacters(value);
 
   const changeText = (text: string) => {
@@ -24,7 +38,9 @@ export function TextField(props: TextFieldProps) {
     const isInsertionIntoFullField = characterCount >= maximumLength && text.length > value.length;
     const isReplacement = !text.startsWith(value[0]) && !text.endsWith(value.slice(-1));
     if (isInsertionIntoFullField && !isReplacement) return;
-    onChangeText(truncateText(text, maximumLength));
+    const truncatedText = truncateText(text, maximumLength);
+    setEdit({ baseValue: committedValue, text: truncatedText });
+    onChangeText(truncatedText);
   };
 
   return (
