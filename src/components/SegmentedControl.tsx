@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { fixedColors, radius, shadows, spacing, TOUCH_TARGET, useColors, useIsDark } from '@/theme';
 
@@ -15,15 +15,16 @@ interface SegmentedControlProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
-  style?: StyleProp<ViewStyle>;
+  /** Stretches the segments to fill it. Without it, the control is as wide as its labels. */
+  width?: number;
 }
 
 export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
-  const { label, options, value, onChange, style } = props;
+  const { label, options, value, onChange, width } = props;
   const colors = useColors();
   const backgroundColor = useIsDark() ? colors.border : colors.inset;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.control, style]}>
+    <View role="radiogroup" aria-label={label} style={[styles.control, { width }]}>
       <View style={[styles.track, { backgroundColor }]} />
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -34,7 +35,7 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, width !== undefined && styles.stretched]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text variant="label" color={isSelected ? 'navy' : 'secondaryText'} isCompact>
@@ -51,7 +52,9 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', paddingHorizontal: 3 },
   track: { borderRadius: radius.tile, bottom: 4, left: 0, position: 'absolute', right: 0, top: 4 },
-  target: { flexGrow: 1, height: TOUCH_TARGET, justifyContent: 'center', minWidth: TOUCH_TARGET },
+  target: { height: TOUCH_TARGET, justifyContent: 'center', minWidth: TOUCH_TARGET },
+  // Unlike CSS, Yoga widens a row without a width to its parent's as soon as a child can grow.
+  stretched: { flexGrow: 1 },
   segment: {
     alignItems: 'center',
     borderRadius: spacing.sm,

@@ -47,7 +47,11 @@ export function Slider(props: SliderProps) {
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
   const range = maximum - minimum;
 
-  useEffect(() => liveValue.set(value), [liveValue, value]);
+  // During a drag, `value` lags behind the UI thread and would pull the thumb back.
+  const isDragging = draggedValue !== null;
+  useEffect(() => {
+    if (!isDragging) liveValue.set(value);
+  }, [isDragging, liveValue, value]);
 
   const reportStep = (nextValue: number) => {
     if (nextValue === detent) haptics.play('selection');
@@ -125,7 +129,13 @@ export function Slider(props: SliderProps) {
 }
 
 const styles = StyleSheet.create({
-  slider: { alignItems: 'center', flexDirection: 'row', flexGrow: 1, gap: spacing.xs },
+  slider: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: spacing.xs,
+  },
   target: { flex: 1, height: TOUCH_TARGET, justifyContent: 'center', minWidth: 120 },
   track: { borderRadius: radius.full, height: 4, marginHorizontal: THUMB_SIZE / 2 },
   fill: { borderRadius: radius.full, height: 4, position: 'absolute' },

@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { CameraGate } from '@/components/CameraGate';
 import { NavigationBar } from '@/components/Header';
@@ -12,6 +11,7 @@ import { useIsScreenVisible } from '@/store/useIsForeground';
 import { CodeScanner } from './code/CodeScanner';
 import { DocumentScanner } from './document/DocumentScanner';
 
+const TABS_WIDTH = 204;
 const TABS = [
   { value: 'code', label: 'Code' },
   { value: 'document', label: 'Document' },
@@ -35,7 +35,7 @@ export function ScannerScreen() {
             options={TABS}
             value={tab}
             onChange={(value) => router.setParams({ tab: value })}
-            style={styles.tabs}
+            width={TABS_WIDTH}
           />
         }
       >
@@ -58,7 +58,3 @@ export function ScannerScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { width: 204 },
-});
