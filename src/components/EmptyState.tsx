@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing, useColors, type Tone } from '@/theme';
+import { COMPACT_FONT_SCALE, spacing, useColors, type Tone } from '@/theme';
 
 import { Button } from './Button';
 import { IconTile, type IconName } from './Icon';
@@ -19,19 +19,24 @@ interface EmptyStateProps {
 
 /** Fills its parent with a message and the next step: for empty, error and permission states. */
 export function EmptyState({ title, message, icon, tone, illustration, action }: EmptyStateProps) {
+  // Large text overflows a small phone, where the action would be out of view.
+  const isTextLarge = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {illustration ?? (icon && <IconTile name={icon} tone={tone} size={72} />)}
-      <View style={styles.texts}>
-        <Text variant="title" role="heading" isCentered>
-          {title}
-        </Text>
-        <Text color="secondaryText" isCentered>
-          {message}
-        </Text>
-      </View>
-      {action && <Button {...action} style={styles.action} />}
-    </ScrollView>
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {!isTextLarge && (illustration ?? (icon && <IconTile name={icon} tone={tone} size={72} />))}
+        <View style={styles.texts}>
+          <Text variant="title" role="heading" isCentered isCompact>
+            {title}
+          </Text>
+          <Text color="secondaryText" isCentered>
+            {message}
+          </Text>
+        </View>
+        {action && !isTextLarge && <Button {...action} style={styles.action} />}
+      </ScrollView>
+      {action && isTextLarge && <Button {...action} size="small" style={styles.pinnedAction} />}
+    </>
   );
 }
 
@@ -64,4 +69,5 @@ const styles = StyleSheet.create({
   },
   texts: { gap: spacing.sm, maxWidth: 300 },
   action: { paddingHorizontal: spacing.xl },
+  pinnedAction: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
 });

@@ -43,7 +43,7 @@ export function ToastHost() {
           style={[styles.toast, !action && styles.passive]}
         >
           <Icon {...TONE_ICONS[tone]} size={20} />
-          <Text variant="rowTitle" style={styles.message}>
+          <Text variant="rowTitle" isCompact style={styles.message}>
             {message}
           </Text>
           {action && (
