@@ -25,7 +25,7 @@ function SideButtons({ zoom }: { zoom: SharedValue<number> }) {
   // Both would take the camera from a still that is being exposed.
   const isCameraFree = () => isResting(controller.state.getState().phase);
   const openScanner = () => {
-    if (isCameraFree()) router.push('/scanner');
+    if (isCameraFree()) router.navigate('/scanner');
   };
   const togglePosition = () => {
     if (!isCameraFree()) return;

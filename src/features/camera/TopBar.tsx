@@ -95,7 +95,7 @@ function formatTimerLabel(timerSeconds: number): string {
 }
 
 function openWatermarkSetup(): void {
-  router.push('/watermark');
+  router.navigate('/watermark');
 }
 
 export function TopBar({ onChange }: TopBarProps) {

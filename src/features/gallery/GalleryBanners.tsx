@@ -16,7 +16,7 @@ export function GalleryBanners({ pendingCount }: { pendingCount: number }) {
           tone="blue"
           title={`${formatCount(pendingCount, 'capture')} to review`}
           message="Choose what to keep."
-          action={{ label: 'Review', onPress: () => router.push('/review') }}
+          action={{ label: 'Review', onPress: () => router.navigate('/review') }}
         />
       )}
       <FailedRecordingBanner />

@@ -68,7 +68,9 @@ export function ReviewContent({ captures, isBusy, onDecide }: ReviewContentProps
           <Button
             label="Edit"
             variant="secondary"
-            onPress={() => router.push({ pathname: '/editor', params: { id: shownCapture.id } })}
+            onPress={() =>
+              router.navigate({ pathname: '/editor', params: { id: shownCapture.id } })
+            }
             style={styles.secondary}
           />
         )}

@@ -14,7 +14,7 @@ export function PrivacyCard() {
     <ImmersiveTheme>
       <Touchable
         label={`Private by design. ${SUMMARY}`}
-        onPress={() => router.push('/privacy')}
+        onPress={() => router.navigate('/privacy')}
         style={[styles.card, { backgroundColor }]}
       >
         <IconTile name="shield-checkmark" size={48} />

@@ -122,7 +122,7 @@ export function SettingsScreen() {
             tone="amber"
             title="Watermark presets"
             value={settings.watermarkOn ? activePreset.name : 'Off'}
-            onPress={() => router.push('/watermark')}
+            onPress={() => router.navigate('/watermark')}
           />
         </RowGroup>
         <RowGroup title="About">
@@ -131,7 +131,7 @@ export function SettingsScreen() {
             icon="document-text-outline"
             tone="amber"
             title="Open-source licences"
-            onPress={() => router.push('/licences')}
+            onPress={() => router.navigate('/licences')}
           />
           <Row
             icon="information-circle-outline"
