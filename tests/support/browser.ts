@@ -45,6 +45,24 @@ export function pressButton(page, name) {
   return page.getByRole('button', { name, exact: typeof name === 'string' }).click();
 }
 
+/** Returns the files that the fake share sheet has received, once there are some. */
+export async function waitForSharedFiles(page) {
+  await page.waitForFunction(() => window.jotlensServices.sharing.sharedFiles.length > 0, null, {
+    timeout: 200_000,
+  });
+  const files = await page.evaluate(() =>
+    window.jotlensServices.sharing.sharedFiles.map(({ name, mimeType, bytes }) => ({
+      name,
+      mimeType,
+      base64: btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join('')),
+    })),
+  );
+  return files.map(({ base64, ...file }) => ({
+    ...file,
+    bytes: new Uint8Array(Buffer.from(base64, 'base64')),
+  }));
+}
+
 const devToolsSessions = new WeakMap();
 
 /** Gives the page the status bar and home indicator areas of a phone of that width. */
