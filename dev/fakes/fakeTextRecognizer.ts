@@ -4,11 +4,18 @@ import type { FakeEnvironment } from './fakeEnvironment';
 import { getSampleLines } from './samplePage';
 import { simulateOutcome } from './scenario';
 
+export interface FakeTextRecognizer extends TextRecognizer {
+  state: { recognitionCount: number };
+}
+
 /** Reads the sheet that `scenario.sheet` names at the time of the call, whatever the image. */
-export function createFakeTextRecognizer({ scenario }: FakeEnvironment): TextRecognizer {
+export function createFakeTextRecognizer({ scenario }: FakeEnvironment): FakeTextRecognizer {
+  const state = { recognitionCount: 0 };
   return {
+    state,
     getSupportedScripts: async () => ['latin', 'chinese', 'devanagari', 'japanese', 'korean'],
     async recognize() {
+      state.recognitionCount++;
       await simulateOutcome(scenario.ocr, 'text recognizer');
       if (scenario.ocr === 'empty') return [];
       const repeatCount = scenario.ocr === 'long' ? 100 : 1;
