@@ -1,4 +1,4 @@
-import { clamp, type Quad } from '@/domain/geometry';
+import { clamp, type Quad, type Rect } from '@/domain/geometry';
 import type { LumaImage } from '@/domain/still';
 
 import { createHomography, projectPoint } from './pageRendering/perspective';
@@ -12,13 +12,16 @@ export type PageSignature = number[];
 const GRID_SIDE = 24;
 const CELL_INDEXES = Array.from({ length: GRID_SIDE ** 2 }, (_, index) => index);
 /** Keeps the desk out of the samples when the corners are slightly wrong. */
-const PAGE_INSET = 0.07;
-const SAMPLE_OFFSETS = [0, 0.5, 1];
-const BRIGHTNESS_RADIUS = 2;
+const PAGE_INSET = 0.05;
+const SAMPLES_PER_CELL = 3;
+/** A cell averages twice its own width, or else the lines of dense text would alias. */
+const CELL_WINDOW = 2 * SAMPLES_PER_CELL;
+const SAMPLE_SIDE = (GRID_SIDE + 1) * SAMPLES_PER_CELL;
+const BRIGHTNESS_RADIUS = 4;
 /** In cells. They absorb the detector's error. */
-const COMPARISON_SHIFTS = [0, -0.5, 0.5];
+const COMPARISON_SHIFTS = [0, -0.4, 0.4];
 /** A difference below this is sensor noise, even on a blank page. */
-const NOISE_LEVEL = 10;
+const NOISE_LEVEL = 6;
 const MAX_RELATIVE_DIFFERENCE = 0.55;
 
 function interpolate(values: ArrayLike<number>, width: number, x: number, y: number): number {
@@ -36,35 +39,51 @@ function mapCells(getValue: (column: number, row: number) => number): number[] {
   return CELL_INDEXES.map((index) => getValue(index % GRID_SIDE, Math.floor(index / GRID_SIDE)));
 }
 
+function averageWindow(values: number[], side: number, { x, y, width, height }: Rect): number {
+  let sum = 0;
+  for (let row = y; row < y + height; row++) {
+    for (let column = x; column < x + width; column++) sum += values[row * side + column];
+  }
+  return sum / (width * height);
+}
+
 function getLocalBrightness(cells: number[], column: number, row: number): number {
   // A window that stays centred at the edges cancels a gradient of light there too.
   const radiusX = Math.min(BRIGHTNESS_RADIUS, column, GRID_SIDE - 1 - column);
   const radiusY = Math.min(BRIGHTNESS_RADIUS, row, GRID_SIDE - 1 - row);
-  let sum = 0;
-  for (let y = row - radiusY; y <= row + radiusY; y++) {
-    for (let x = column - radiusX; x <= column + radiusX; x++) sum += cells[y * GRID_SIDE + x];
-  }
-  return sum / ((2 * radiusX + 1) * (2 * radiusY + 1));
+  return averageWindow(cells, GRID_SIDE, {
+    x: column - radiusX,
+    y: row - radiusY,
+    width: 2 * radiusX + 1,
+    height: 2 * radiusY + 1,
+  });
+}
+
+/** Returns the rectified page as `SAMPLE_SIDE` × `SAMPLE_SIDE` values, all above zero. */
+function samplePage({ pixels, width, height }: LumaImage, quad: Quad): number[] {
+  const homography = createHomography(quad);
+  const positions = Array.from(
+    { length: SAMPLE_SIDE },
+    (_, index) => PAGE_INSET + ((index + 0.5) / SAMPLE_SIDE) * (1 - 2 * PAGE_INSET),
+  );
+  return positions.flatMap((pageY) =>
+    positions.map((pageX) => {
+      const { x, y } = projectPoint(homography, pageX, pageY);
+      return 1 + interpolate(pixels, width, x * width - 0.5, y * height - 0.5);
+    }),
+  );
 }
 
 export function createPageSignature(image: LumaImage, quad: Quad): PageSignature {
-  const homography = createHomography(quad);
-  const toPage = (cell: number) => PAGE_INSET + (cell / GRID_SIDE) * (1 - 2 * PAGE_INSET);
-  const cells = mapCells((column, row) => {
-    let sum = 1;
-    for (const offsetY of SAMPLE_OFFSETS) {
-      for (const offsetX of SAMPLE_OFFSETS) {
-        const { x, y } = projectPoint(homography, toPage(column + offsetX), toPage(row + offsetY));
-        sum += interpolate(
-          image.pixels,
-          image.width,
-          x * image.width - 0.5,
-          y * image.height - 0.5,
-        );
-      }
-    }
-    return sum;
-  });
+  const samples = samplePage(image, quad);
+  const cells = mapCells((column, row) =>
+    averageWindow(samples, SAMPLE_SIDE, {
+      x: column * SAMPLES_PER_CELL,
+      y: row * SAMPLES_PER_CELL,
+      width: CELL_WINDOW,
+      height: CELL_WINDOW,
+    }),
+  );
   return mapCells((column, row) => {
     const ratio = cells[row * GRID_SIDE + column] / getLocalBrightness(cells, column, row);
     return Math.round(1000 * (ratio - 1));
