@@ -27,7 +27,9 @@ const pageDetailTable = defineTable({
   name: 'scanPages',
   schema: z.object({
     signature: z.array(z.number()).nullable(),
-    textRows: z.array(z.object({ spans: z.array(spanSchema), startsParagraph: z.boolean() })),
+    textRows: z.array(
+      z.object({ spans: z.array(spanSchema), separator: z.enum([' ', '\n', '\n\n']) }),
+    ),
   }),
   jsonColumns: ['signature', 'textRows'],
 });

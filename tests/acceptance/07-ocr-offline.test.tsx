@@ -1,10 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 
 import { updateSettings } from '@/application/preferences';
-import { SAMPLE_SHEETS } from '@dev/fakes/sampleSheets';
 
 import { pressControl, renderApp } from '../support/renderApp';
 import { createTestContext } from '../support/testContext';
+import { REPORT_TEXT } from '../support/testDocuments';
 
 test('a scanned page shows its text without a network, and Copy text copies it', async () => {
   const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Offline.'));
@@ -16,11 +16,11 @@ test('a scanned page shows its text without a network, and Copy text copies it',
   await pressControl('Scan page');
   await pressControl('Keep page');
   await pressControl('Done (1)');
-  expect(await screen.findByLabelText('Text on page 1')).toHaveDisplayValue(SAMPLE_SHEETS.report, {
+  expect(await screen.findByLabelText('Text on page 1')).toHaveDisplayValue(REPORT_TEXT, {
     normalizer: (text) => text,
   });
 
   await pressControl('Copy text');
-  expect(context.services.system.state.clipboardText).toBe(SAMPLE_SHEETS.report);
+  expect(context.services.system.state.clipboardText).toBe(REPORT_TEXT);
   expect(fetchSpy).not.toHaveBeenCalled();
 });

@@ -12,7 +12,10 @@ const HEADINGS = [
 
 async function readSharedFiles(page) {
   const files = await page.evaluate(() =>
-    window.jotlensServices.sharing.sharedFiles.map(({ name, bytes }) => ({ name, bytes: [...bytes] })),
+    window.jotlensServices.sharing.sharedFiles.map(({ name, bytes }) => ({
+      name,
+      bytes: [...bytes],
+    })),
   );
   return files.map(({ name, bytes }) => ({ name, bytes: Uint8Array.from(bytes) }));
 }

@@ -8,6 +8,16 @@ import { createSolidJpeg } from './testImages';
 
 export const SCAN_ID = 'document';
 
+/** The sample sheet `report` in reading order, with its wrapped lines joined. */
+export const REPORT_TEXT = `Inspection report
+
+The north facade was checked on 11 January.
+Two anchor points need new bolts before the scaffold is loaded. Drainage is clear and the access gate locks correctly.
+
+The roof membrane shows no damage. Gutters on the east side were cleaned during the visit.
+
+The next visit is planned for 25 January.`;
+
 export const createPagePhoto = () => createSolidJpeg('gray', { width: 48, height: 64 });
 
 export async function readProcessedPage(context, pageId) {

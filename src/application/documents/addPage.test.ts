@@ -3,7 +3,6 @@ import { listPages, scanPageTable } from '@/data/scanPageRepository';
 import { MAX_PAGE_COUNT, WHOLE_IMAGE_QUAD } from '@/domain/documents/page';
 import { getErrorCode } from '@/domain/errors';
 import { SAMPLE_PAGE_QUAD } from '@dev/fakes/samplePage';
-import { SAMPLE_SHEETS } from '@dev/fakes/sampleSheets';
 import {
   createTestContext,
   getScenario,
@@ -15,6 +14,7 @@ import {
   createPagePhoto,
   expectOnlyPageFiles,
   readProcessedPage,
+  REPORT_TEXT,
   SCAN_ID,
 } from '@tests/support/testDocuments';
 import { listScanTitles } from '@tests/support/testScans';
@@ -38,7 +38,7 @@ test('a page gets its detected corners, its image and its text in reading order'
   expect(await addTestPage(context)).toMatchObject({
     status: 'ready',
     quad: SAMPLE_PAGE_QUAD,
-    text: SAMPLE_SHEETS.report,
+    text: REPORT_TEXT,
   });
   await expectOnlyPageFiles(context);
 });
@@ -73,7 +73,7 @@ test.each(['error', 'timeout'])('OCR outcome %s keeps the page for a retry', asy
   expect(await readProcessedPage(context, page.id)).toMatchObject({
     status: 'ready',
     image: page.image,
-    text: SAMPLE_SHEETS.report,
+    text: REPORT_TEXT,
   });
 });
 
@@ -151,7 +151,7 @@ describe('after a process end', () => {
       const pages = await listPages(relaunched.database, SCAN_ID);
       expect(pages).toHaveLength(pageCount);
       for (const { id } of pages) {
-        expect((await readProcessedPage(relaunched, id)).text).toBe(SAMPLE_SHEETS.report);
+        expect((await readProcessedPage(relaunched, id)).text).toBe(REPORT_TEXT);
       }
       expect((await findUnfinishedDocument(relaunched.database))?.pageCount ?? 0).toBe(pageCount);
       await expectOnlyPageFiles(relaunched);

@@ -7,6 +7,7 @@ import {
   updatePageDetails,
 } from '@/data/scanPageRepository';
 import { findScan, insertScan } from '@/data/scanRepository';
+import { clearUnreferencedFiles } from '@/data/unreferencedFileRepository';
 import { rejectAfterTimeout } from '@/domain/async';
 import { getDefaultScript } from '@/domain/documents/ocrScript';
 import {
@@ -16,7 +17,7 @@ import {
   type ScanPage,
 } from '@/domain/documents/page';
 import type { Quad } from '@/domain/geometry';
-import { createDocumentScan } from '@/domain/scan';
+import { createDocumentScan, getScanDirectory } from '@/domain/scan';
 import type { OcrScript } from '@/domain/settings';
 import type { LumaImage } from '@/domain/still';
 import { createPageSignature } from '@/imaging/pageSignature';
@@ -70,6 +71,8 @@ async function createDocumentIfMissing(transaction: Transaction, id: string): Pr
   const scan = createDocumentScan({ id, title: '', createdAt: new Date().toISOString() });
   const releasedPaths = await insertScan(transaction, scan);
   await insertDocument(transaction, id);
+  // Retaking the only page deletes the document and creates it again, in the same directory.
+  await clearUnreferencedFiles(transaction, [getScanDirectory(id)]);
   return releasedPaths;
 }
 

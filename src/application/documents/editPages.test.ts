@@ -1,11 +1,16 @@
 import { listPages } from '@/data/scanPageRepository';
 import { WHOLE_IMAGE_QUAD } from '@/domain/documents/page';
-import { SAMPLE_SHEETS } from '@dev/fakes/sampleSheets';
-import { createTestContext, getScenario, listFilePaths } from '@tests/support/testContext';
+import {
+  createTestContext,
+  getScenario,
+  listFilePaths,
+  relaunchApp,
+} from '@tests/support/testContext';
 import {
   addTestPage,
   expectOnlyPageFiles,
   readProcessedPage,
+  REPORT_TEXT,
   SCAN_ID,
 } from '@tests/support/testDocuments';
 import { listScanTitles } from '@tests/support/testScans';
@@ -37,7 +42,7 @@ test('rotating writes a new image, removes the old one and recognizes the text a
   const { image, text, isTextEdited } = await readProcessedPage(context, page.id);
   expect(image).toMatchObject({ width: page.image.height, height: page.image.width });
   expect(image.uri).not.toBe(page.image.uri);
-  expect([text, isTextEdited]).toEqual([SAMPLE_SHEETS.report, false]);
+  expect([text, isTextEdited]).toEqual([REPORT_TEXT, false]);
   await expectOnlyPageFiles(context);
 });
 
@@ -106,6 +111,14 @@ test('pages keep their order through a move, a removal and an addition', async (
 test('removing the only page deletes the document', async () => {
   await removePage(context, page);
   expect([await listScanTitles(context), listFilePaths(context)]).toEqual([[], []]);
+});
+
+test('a document that is started again survives a failed removal of its directory', async () => {
+  jest.spyOn(context.services.fileStorage, 'remove').mockRejectedValue(new Error('Busy.'));
+  await removePage(context, page);
+  jest.restoreAllMocks();
+  await addTestPage(context);
+  await expectOnlyPageFiles(await relaunchApp(context));
 });
 
 test('a document that is deleted while a page renders leaves no file', async () => {

@@ -1,12 +1,16 @@
 import fc from 'fast-check';
 
 import { isConvexQuad } from '@/imaging/pageRendering/perspective';
+import { isolateWorklet } from '@tests/support/isolateWorklet';
 
 import { getCornerClearance, MIN_CORNER_CLEARANCE, moveCorner } from './moveCorner';
 import { WHOLE_IMAGE_QUAD } from './page';
 
-test('a corner follows a valid target exactly', () => {
-  expect(moveCorner(WHOLE_IMAGE_QUAD, 0, { x: 0.2, y: 0.1 })[0]).toEqual({ x: 0.2, y: 0.1 });
+test('a corner follows a valid target exactly, on the UI runtime', () => {
+  expect(isolateWorklet(moveCorner)(WHOLE_IMAGE_QUAD, 0, { x: 0.2, y: 0.1 })[0]).toEqual({
+    x: 0.2,
+    y: 0.1,
+  });
 });
 
 test('a corner dragged off the image slides along its edge', () => {

@@ -135,6 +135,17 @@ describe('in any input order and with up to 2.5° of skew', () => {
   });
 });
 
+test.each([
+  ['a sentence that runs on', 'The tenant pays the rent on the', 'first day.', ' '],
+  ['a finished sentence', 'The tenant pays the whole rent.', 'It is due today.', '\n'],
+  ['a list item', 'The tenant pays all of the rent', 'b) and the heating', '\n'],
+  ['a receipt', 'Milk one litre 2 x 1.20 2.40', 'Bread 3.10', '\n'],
+  ['an address', 'Site office', 'near the gate', '\n'],
+])('%s: "%s" and "%s" are joined by %j', (_, firstText, secondText, expectedSeparator) => {
+  const lines = [createLine(firstText, 100, 0), createLine(secondText, 100, 1)];
+  expect(readText(lines)).toBe(firstText + expectedSeparator + secondText);
+});
+
 test('double spacing is not taken for paragraphs', () => {
   const lines = [0, 1, 2, 3].map((index) => createLine(`line ${index}`, 100, index * 1.7, 700));
   expect(readText(lines)).toBe(joinLines(lines));

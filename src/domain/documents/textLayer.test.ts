@@ -4,7 +4,7 @@ import { joinRows } from './readingOrder';
 import { createTextLayer } from './textLayer';
 
 const createRow = (index, ...texts) => ({
-  startsParagraph: false,
+  separator: '\n',
   spans: texts.map((text, cellIndex) => ({
     text,
     frame: { x: 0.1 + cellIndex * 0.5, y: 0.1 * (index + 1), width: 0.3, height: 0.02 },
@@ -17,6 +17,7 @@ const ROWS = [
   createRow(3, 'Signed in Febuary by both'),
 ];
 const TEXT = joinRows(ROWS);
+const WRAPPED_ROWS = ROWS.map((row) => ({ ...row, separator: ' ' }));
 
 const splitWords = (text) => text.split(/\s+/).filter(Boolean);
 const findSpan = (spans, word) => spans.find((span) => span.text.includes(word));
@@ -44,6 +45,16 @@ test('lines that were joined are spread over their rows again', () => {
   expect(spans).toEqual(ROWS.flatMap((row) => row.spans));
 });
 
+test('an edit inside a wrapped paragraph leaves its other rows in position', () => {
+  const spans = createTextLayer(joinRows(WRAPPED_ROWS).replace('12345678 ', ''), WRAPPED_ROWS);
+  expect(spans.map(({ text, frame }) => [text, frame.y])).toEqual(
+    ROWS.flatMap((row) => row.spans).map(({ text, frame }) => [
+      text.replace('12345678 ', ''),
+      frame.y,
+    ]),
+  );
+});
+
 test('an added line shares the row above it', () => {
   const spans = createTextLayer(TEXT.replace('900', '900\nPaid'), ROWS);
   expect(findSpan(spans, 'Paid').frame.y).toBeCloseTo(0.31);
@@ -63,15 +74,19 @@ test('after any edit the layer holds exactly the words of the text, in order, on
       .map((words) => words.join(' ')),
   );
   fc.assert(
-    fc.property(fc.array(line), fc.subarray(ROWS), (lines, rows) => {
-      const text = lines.join('\n');
-      const spans = createTextLayer(text, rows);
-      expect(spans.flatMap((span) => splitWords(span.text))).toEqual(splitWords(text));
-      for (const { frame } of spans) {
-        expect(Math.min(frame.x, frame.y, frame.width, frame.height)).toBeGreaterThan(0);
-        expect(Math.max(frame.x + frame.width, frame.y + frame.height)).toBeLessThanOrEqual(1);
-      }
-    }),
+    fc.property(
+      fc.array(line),
+      fc.oneof(fc.subarray(ROWS), fc.subarray(WRAPPED_ROWS)),
+      (lines, rows) => {
+        const text = lines.join('\n');
+        const spans = createTextLayer(text, rows);
+        expect(spans.flatMap((span) => splitWords(span.text))).toEqual(splitWords(text));
+        for (const { frame } of spans) {
+          expect(Math.min(frame.x, frame.y, frame.width, frame.height)).toBeGreaterThan(0);
+          expect(Math.max(frame.x + frame.width, frame.y + frame.height)).toBeLessThanOrEqual(1);
+        }
+      },
+    ),
     { numRuns: 500 },
   );
 });

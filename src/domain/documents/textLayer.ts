@@ -12,12 +12,32 @@ interface Placement {
 /** Holds typed text on a page where nothing was recognized. */
 const BLANK_PAGE_ROW: TextRow = {
   spans: [{ text: ' '.repeat(80), frame: { x: 0.08, y: 0.06, width: 0.84, height: 0.88 } }],
-  startsParagraph: true,
+  separator: '\n',
 };
 /** Relative to the row's width for each character. Taller glyphs break text extraction. */
 const MAX_LINE_HEIGHT = 3;
 /** Text up to this many times as long as the recognized row stays on one line. */
 const MAX_COMPRESSION = 1.5;
+
+/** Breaks `lines` again where the print wrapped, wherever such a row is still intact. */
+function restoreLineBreaks(lines: string[], rows: TextRow[]): string[] {
+  const rowTexts = new Set(rows.map(getRowText));
+  const wrappedTexts = rows
+    .filter((row, index) => row.separator === ' ' || rows[index + 1]?.separator === ' ')
+    .map(getRowText);
+  const result = [...lines];
+  // The longest first, so that a short last row cannot match inside another row.
+  for (const text of wrappedTexts.sort((first, second) => second.length - first.length)) {
+    const getOffset = (line: string) => ` ${line} `.indexOf(` ${text} `);
+    const index = result.findIndex((line) => !rowTexts.has(line) && getOffset(line) >= 0);
+    if (index === -1) continue;
+    const line = result[index];
+    const offset = getOffset(line);
+    const parts = [line.slice(0, offset), text, line.slice(offset + text.length)];
+    result.splice(index, 1, ...parts.map((part) => part.trim()).filter(Boolean));
+  }
+  return result;
+}
 
 /** Returns, for each line, the index of an identical row, or -1. No row is used twice. */
 function matchLines(lines: string[], rows: TextRow[]): number[] {
@@ -125,5 +145,5 @@ function layOutPlacement({ row, lines }: Placement): TextSpan[] {
  */
 export function createTextLayer(text: string, rows: TextRow[]): TextSpan[] {
   const lines = text.split('\n').map(collapseWhitespace).filter(Boolean);
-  return placeLines(lines, rows).flatMap(layOutPlacement);
+  return placeLines(restoreLineBreaks(lines, rows), rows).flatMap(layOutPlacement);
 }

@@ -9,7 +9,7 @@ import { isPageBusy, MAX_PAGE_COUNT, type ScanPage } from '@/domain/documents/pa
 import { fixedColors, radius, spacing, useColors } from '@/theme';
 
 const MAX_THUMBNAIL_HEIGHT = 190;
-const THUMBNAIL_ASPECT_RATIO = 0.72;
+const THUMBNAIL_ASPECT_RATIO = 0.715;
 
 const STATUS_LABELS: Record<ScanPage['status'], string> = {
   rendering: ', being prepared',
@@ -61,7 +61,7 @@ export function PageStrip({ pages, selectedIndex, onPressPage, onAdd }: PageStri
         aria-checked={isSelected}
         accessibilityHint={isSelected ? 'Shows the page at full size.' : undefined}
         onPress={() => onPressPage(index)}
-        style={[styles.page, { width, height, borderColor, backgroundColor: colors.card }]}
+        style={[styles.page, { width, height, borderColor, backgroundColor: colors.inset }]}
       >
         <StoredImage
           path={page.image?.thumbnailUri ?? page.source.uri}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -42,7 +42,7 @@ const HINTS: Record<TrackingStatus, string> = {
 };
 
 export function DocumentScanner({ isTorchOn, onTorchAvailabilityChange }: ScannerTabProps) {
-  const { camera, pageDetector } = useServices();
+  const { camera, pageDetector, system } = useServices();
   const { documentAutoCapture } = useSettings();
   const updateSettings = useUpdateSettings();
   const isVisible = useIsScreenVisible();
@@ -50,6 +50,10 @@ export function DocumentScanner({ isTorchOn, onTorchAvailabilityChange }: Scanne
   const zoom = useSharedValue(1);
   const [cameraState, setCameraState] = useState<CameraState>('starting');
   const [stageSize, handleStageLayout] = useLayoutSize();
+  if (!isVisible && cameraState === 'ready') setCameraState('starting');
+
+  // Automatic capture needs no touch, so the screen would lock during a long document.
+  useEffect(() => (isVisible ? system.keepScreenAwake() : undefined), [isVisible, system]);
 
   const session = useScanSession();
   const { pages, replacedPageId, unfinishedDocument } = session;

@@ -67,7 +67,7 @@ export function usePageCapture(session: ScanSession, cameraRef: RefObject<Camera
           return addPage(context, { ...target, imageBytes, liveFrame });
         })
         .catch((error) => {
-          setHasFailed(true);
+          setHasFailed(getErrorCode(error) !== 'cancelled');
           throw error;
         });
       setHasFailed(false);
