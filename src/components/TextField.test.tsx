@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { TextField } from './TextField';
 
@@ -18,4 +19,9 @@ test('a value that the parent sets replaces typed text, even the earlier value',
   screen.rerender(createField('Gate 4'));
   screen.rerender(createField('Gate'));
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Gate');
+});
+
+test('an error is announced', () => {
+  render(<TextField label="Name" value="" maximumLength={20} errorMessage="Enter a name." />);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a name.');
 });

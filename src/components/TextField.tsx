@@ -5,6 +5,7 @@ import { countCharacters, truncateText } from '@/domain/text';
 import { BUTTON_HEIGHT, radius, spacing, typography, useColors } from '@/theme';
 
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   label: string;
@@ -26,6 +27,7 @@ export function TextField(props: TextFieldProps) {
     ...rest
   } = props;
   const colors = useColors();
+  useAnnouncement(errorMessage);
   // In a sheet, `value` arrives one commit after the keystroke. `TextInput` would restore the
   // previous text in between, which moves the cursor and ends an input method's composition.
   const [edit, setEdit] = useState<{ baseValue: string; text: string } | null>(null);

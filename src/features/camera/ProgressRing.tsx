@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { darkColors, fixedColors, radius } from '@/theme';
 
 const SIZE = 104;
@@ -21,6 +22,7 @@ interface ProgressRingProps {
 }
 
 export function ProgressRing({ label, fraction, stepDurationMs, children }: ProgressRingProps) {
+  useAnnouncement(label);
   const end = useSharedValue(0);
   useEffect(
     () => end.set(withTiming(fraction, { duration: stepDurationMs, easing: Easing.linear })),
@@ -28,7 +30,7 @@ export function ProgressRing({ label, fraction, stepDurationMs, children }: Prog
   );
   const stroke = { path: CIRCLE_PATH, style: 'stroke', strokeWidth: STROKE_WIDTH } as const;
   return (
-    <View accessible role="timer" aria-label={label} aria-live="polite" style={styles.ring}>
+    <View accessible role="timer" aria-label={label} style={styles.ring}>
       <Canvas style={styles.canvas}>
         <Path {...stroke} color={darkColors.track} />
         <Path {...stroke} color={darkColors.accent} strokeCap="round" end={end} />

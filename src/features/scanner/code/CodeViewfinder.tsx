@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/Button';
 import { CameraErrorState } from '@/components/CameraGate';
+import { HintPill } from '@/components/HintPill';
 import { Pill } from '@/components/Pill';
 import { Touchable } from '@/components/Touchable';
 import type { CameraCapabilities } from '@/services/Camera';
@@ -64,9 +65,7 @@ export function CodeViewfinder(props: CodeViewfinderProps) {
           onInterruptionChange={setIsInterrupted}
         />
         <Reticle />
-        <View aria-live="polite">
-          <Pill text={isInterrupted ? 'The camera is paused' : HINTS[scanning.codeInView]} />
-        </View>
+        <HintPill text={isInterrupted ? 'The camera is paused' : HINTS[scanning.codeInView]} />
         <View style={styles.controls}>
           {scanning.codeInView === 'scanned' && (
             <Button label="Scan again" icon="refresh" size="pill" onPress={scanning.allowRescan} />
