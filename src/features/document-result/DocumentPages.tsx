@@ -28,10 +28,10 @@ export function DocumentPages({ pages }: { pages: ScanPage[] }) {
 
   function handlePagePress(index: number) {
     if (index !== pageIndex) setSelection({ id: pages[index].id, index });
-    else router.push({ pathname: '/document/page', params: { pageId: page.id } });
+    else router.navigate({ pathname: '/document/page', params: { pageId: page.id } });
   }
   const openScanner = () =>
-    router.push({ pathname: '/scanner', params: { tab: 'document', documentId: page.scanId } });
+    router.navigate({ pathname: '/scanner', params: { tab: 'document', documentId: page.scanId } });
 
   return (
     <>

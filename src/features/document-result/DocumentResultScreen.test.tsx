@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -60,6 +61,30 @@ test('failed recognition offers a retry, and no text offers to save the image', 
   expect(screen.getByText('No text detected')).toBeVisible();
   await pressControl('Save image');
   expect(context.services.photoLibrary.assets.size).toBe(1);
+});
+
+test('a page is added, moved to the front and removed, on one result screen', async () => {
+  const { context } = await openDocument({ page: 'none' });
+  context.services.environment.stillSize = { width: 48, height: 64 };
+  getScenario(context).sheet = 'defects';
+  await pressControl('Add page');
+  await pressControl('Scan page');
+  expect(screen.getByText(/^No page found/)).toBeVisible();
+  await pressControl('Keep page');
+  await pressControl('Done (2)');
+  expect(router.canGoBack()).toBe(false);
+
+  await pressControl('Page 2', 'radio');
+  await pressControl('More');
+  await pressControl('Move page');
+  await pressControl('First');
+  await pressControl('Done');
+  expect(screen.getByLabelText('Text on page 1')).toHaveDisplayValue(/^Open defects/);
+
+  await pressControl('More');
+  await pressControl('Remove page');
+  await pressControl('Remove');
+  expect(screen.getByLabelText('Text on page 1')).toHaveDisplayValue(/^Inspection report/);
 });
 
 test('Share text has what was just typed, and Delete then removes every file', async () => {

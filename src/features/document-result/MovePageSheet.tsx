@@ -32,8 +32,8 @@ export function MovePageSheet({ pageIndex, pageCount, onMove, onClose }: MovePag
         {renderButton('Later', 'arrow-forward', pageIndex + 1)}
       </ButtonRow>
       <ButtonRow>
-        {renderButton('To the start', 'play-skip-back-outline', 0)}
-        {renderButton('To the end', 'play-skip-forward-outline', pageCount - 1)}
+        {renderButton('First', 'play-skip-back-outline', 0)}
+        {renderButton('Last', 'play-skip-forward-outline', pageCount - 1)}
       </ButtonRow>
       <Button label="Done" onPress={onClose} />
     </Sheet>

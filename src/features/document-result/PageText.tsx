@@ -32,7 +32,7 @@ export function PageText({ page, pageNumber, drafts, isEditing, onEditingChange 
   return (
     <View style={styles.section}>
       <View style={styles.header}>
-        <Text variant="section" role="heading" style={styles.heading}>
+        <Text variant="section" role="heading" isCompact style={styles.heading}>
           {heading}
         </Text>
         {isEditing && <Button label="Done" variant="plain" size="small" onPress={finishEditing} />}
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   input: {
     ...StyleSheet.absoluteFill,
     ...typography.body,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     paddingBottom: 14,
     paddingHorizontal: spacing.lg,

@@ -69,9 +69,9 @@ export function PageTools({ pages, pageIndex, drafts }: PageToolsProps) {
   }
 
   const openCorners = () =>
-    router.push({ pathname: '/document/corners', params: { pageId: page.id } });
+    router.navigate({ pathname: '/document/corners', params: { pageId: page.id } });
   const openRetake = () =>
-    router.push({
+    router.navigate({
       pathname: '/scanner',
       params: { tab: 'document', documentId: page.scanId, replacedPageId: page.id },
     });

@@ -14,7 +14,9 @@ export function LastPageButton({ page, pageNumber }: { page: ScanPage; pageNumbe
     <Animated.View entering={ZoomIn.duration(ANIMATION_MS)}>
       <Touchable
         label={`Adjust corners of page ${pageNumber}`}
-        onPress={() => router.push({ pathname: '/document/corners', params: { pageId: page.id } })}
+        onPress={() =>
+          router.navigate({ pathname: '/document/corners', params: { pageId: page.id } })
+        }
       >
         <StoredImage path={page.image?.thumbnailUri ?? page.source.uri} style={styles.image} />
         <View style={styles.badge}>

@@ -16,6 +16,17 @@ import { ANIMATION_MS } from '@/theme';
 /** Slightly longer than the interval between analyzed frames, so that the motion is continuous. */
 const GLIDE_TIMING = { duration: 130, easing: Easing.linear };
 
+// At module level, because React Compiler would move these callbacks out of a component's worklet.
+function flattenQuad(quad: Quad): number[] {
+  'worklet';
+  return quad.flatMap(({ x, y }) => [x, y]);
+}
+
+function unflattenQuad(values: number[]): Quad {
+  'worklet';
+  return [0, 2, 4, 6].map((index) => ({ x: values[index], y: values[index + 1] })) as Quad;
+}
+
 export function LiveOutline({ outline, size }: { outline: SharedValue<Quad | null>; size: Size }) {
   const coordinates = useSharedValue([0, 0, 0, 0, 0, 0, 0, 0]);
   const opacity = useSharedValue(0);
@@ -26,14 +37,11 @@ export function LiveOutline({ outline, size }: { outline: SharedValue<Quad | nul
       if (!quad !== !previousQuad)
         opacity.set(withTiming(quad ? 1 : 0, { duration: ANIMATION_MS }));
       if (!quad) return;
-      const target = quad.flatMap(({ x, y }) => [x, y]);
+      const target = flattenQuad(quad);
       coordinates.set(previousQuad ? withTiming(target, GLIDE_TIMING) : target);
     },
   );
-  const quad = useDerivedValue(() => {
-    const values = coordinates.get();
-    return [0, 2, 4, 6].map((index) => ({ x: values[index], y: values[index + 1] })) as Quad;
-  });
+  const quad = useDerivedValue(() => unflattenQuad(coordinates.get()));
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   return (
