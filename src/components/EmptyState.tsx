@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, spacing, useColors, type Tone } from '@/theme';
+import { spacing, useColors, useIsTextLarge, type Tone } from '@/theme';
 
 import { Button } from './Button';
 import { IconTile, type IconName } from './Icon';
@@ -20,7 +20,7 @@ interface EmptyStateProps {
 /** Fills its parent with a message and the next step: for empty, error and permission states. */
 export function EmptyState({ title, message, icon, tone, illustration, action }: EmptyStateProps) {
   // Large text overflows a small phone, where the action would be out of view.
-  const isTextLarge = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, type Tone } from '@/theme';
+import { spacing, useIsTextLarge, type Tone } from '@/theme';
 
 import { Icon, IconTile, type IconName } from './Icon';
 import { Switch } from './Switch';
@@ -16,9 +16,10 @@ interface RowContentProps {
 }
 
 function RowContent({ title, subtitle, icon, tone }: RowContentProps) {
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.content}>
-      {icon && <IconTile name={icon} tone={tone} />}
+      {icon && !isTextLarge && <IconTile name={icon} tone={tone} />}
       <View style={styles.texts}>
         <Text variant="rowTitle">{title}</Text>
         {subtitle ? (
@@ -41,7 +42,7 @@ interface RowProps extends RowContentProps {
 
 export function Row({ value, children, onPress, disabled, ...content }: RowProps) {
   const valueText = value ? (
-    <Text variant="secondary" color="secondaryText" numberOfLines={2} style={styles.value}>
+    <Text variant="secondary" color="secondaryText" style={styles.value}>
       {value}
     </Text>
   ) : null;

@@ -10,7 +10,7 @@ import { FORMAT_LABELS, TYPE_LABELS } from '@/domain/codes/describeCode';
 import type { ScanSummary } from '@/domain/scan';
 import { formatCount } from '@/domain/text';
 import { formatTime } from '@/domain/time';
-import { fixedColors, radius, spacing, useColors } from '@/theme';
+import { fixedColors, radius, spacing, useColors, useIsTextLarge } from '@/theme';
 
 import type { ScanItem } from './historyItems';
 
@@ -46,6 +46,8 @@ export function ScanRow({
 }: ScanRowProps) {
   const { scan, isFirstOfDay, isLastOfDay } = item;
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
+  const isLink = scan.payloadType === 'link';
   const swipeable = useRef<SwipeableMethods>(null);
   const subtitle = getSubtitle(scan);
   const time = formatTime(item.time, 'HH:mm');
@@ -95,12 +97,14 @@ export function ScanRow({
           onPress={isSwiped ? undefined : onPress}
           style={styles.row}
         >
-          <IconTile {...(scan.payloadType ? PAYLOAD_ICONS[scan.payloadType] : DOCUMENT_ICON)} />
+          {!isTextLarge && (
+            <IconTile {...(scan.payloadType ? PAYLOAD_ICONS[scan.payloadType] : DOCUMENT_ICON)} />
+          )}
           <View style={styles.texts}>
             <Text
               variant="rowTitle"
-              numberOfLines={1}
-              ellipsizeMode={scan.payloadType === 'link' ? 'head' : 'tail'}
+              numberOfLines={isTextLarge && !isLink ? 2 : 1}
+              ellipsizeMode={isLink ? 'head' : 'tail'}
             >
               {scan.title}
             </Text>

@@ -4,12 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconTile } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { darkColors, fixedColors, ImmersiveTheme, spacing, useIsDark } from '@/theme';
+import {
+  darkColors,
+  fixedColors,
+  ImmersiveTheme,
+  spacing,
+  useIsDark,
+  useIsTextLarge,
+} from '@/theme';
 
 const SUMMARY = 'Everything is processed on this phone. Jotlens uploads nothing.';
 
 export function PrivacyCard() {
   const backgroundColor = useIsDark() ? darkColors.card : fixedColors.navy;
+  const isTextLarge = useIsTextLarge();
   return (
     <ImmersiveTheme>
       <Touchable
@@ -17,7 +25,7 @@ export function PrivacyCard() {
         onPress={() => router.navigate('/privacy')}
         style={[styles.card, { backgroundColor }]}
       >
-        <IconTile name="shield-checkmark" size={48} />
+        {!isTextLarge && <IconTile name="shield-checkmark" size={48} />}
         <View style={styles.texts}>
           <Text variant="section">Private by design</Text>
           <Text variant="secondary" color="secondaryText">
