@@ -38,7 +38,7 @@ test('a photo is adjusted live, compared, cropped and saved', async ({ page }) =
   await expect(page.getByText('Original', { exact: true })).toBeVisible();
   await page.mouse.up();
   await expect(page.getByText('Original', { exact: true })).toBeHidden();
-  await page.getByRole('switch', { name: 'Show original' }).click();
+  await page.getByRole('switch', { name: 'Compare' }).click();
   await expect.poll(() => capturePatch(page)).toBe(originalPatch);
 
   await openTool(page, 'Crop');
@@ -78,4 +78,5 @@ test('the photos of a grid are swapped, and one is moved in its cell', async ({ 
   const center = await getCenter(getCell(1));
   await dragBetween(page, center, { x: center.x + 50, y: center.y + 50 });
   await expect.poll(captureFirstCell).not.toBe(zoomedPatch);
+  await expect(getCell(1)).toBeChecked();
 });

@@ -22,7 +22,7 @@ test('the tools of the Editor', async ({ page }) => {
   await chooseOption(page, 'Warm');
   await dragSlider(page, 'Intensity', 0.7);
   await captureScreen(page, 'editor-filter');
-  await page.getByRole('switch', { name: 'Show original' }).click();
+  await page.getByRole('switch', { name: 'Compare' }).click();
   await captureScreen(page, 'editor-original');
 
   await openTool(page, 'Adjust');

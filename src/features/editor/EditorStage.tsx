@@ -1,14 +1,11 @@
-import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { IconButton } from '@/components/IconButton';
 import { Pill } from '@/components/Pill';
 import { useLayoutSize } from '@/components/useLayoutSize';
-import { hasChanges } from '@/domain/editor/history';
 import { getOriginalRecipe } from '@/domain/editor/recipe';
-import { fixedColors, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { CropOverlay } from './CropOverlay';
 import { EditPreview } from './EditPreview';
@@ -26,24 +23,24 @@ interface EditorStageProps {
   assets: EditorAssets;
   tool: Tool;
   isSaving: boolean;
+  isComparing: boolean;
+  onCompareChange: (isComparing: boolean) => void;
 }
 
-/** The photo, with the direct manipulation of the current tool or else the comparison. */
-export function EditorStage({ editor, assets, tool, isSaving }: EditorStageProps) {
+/** The photo, with the direct manipulation of the current tool. Holding it shows the original. */
+export function EditorStage(props: EditorStageProps) {
+  const { editor, assets, tool, isSaving, isComparing, onCompareChange } = props;
   const { recipe, draft } = editor;
   const [size, handleLayout] = useLayoutSize();
-  const [isCompareOn, setIsCompareOn] = useState(false);
   const isGrid = recipe.template === 'grid';
-  const isCropping = tool === 'crop' && !isGrid;
-  const isArranging = tool === 'templates' && isGrid;
-  const canCompare = !isCropping && !isArranging && hasChanges(recipe) && !isSaving;
-  const isComparing = isCompareOn && canCompare;
+  const isCropping = tool === 'crop' && !isGrid && !isComparing;
+  const isArranging = tool === 'templates' && isGrid && !isComparing;
 
   // A change must be visible, so it ends the comparison.
   useAnimatedReaction(
     () => draft.get(),
     (current, previous) => {
-      if (isCompareOn && previous && current !== previous) scheduleOnRN(setIsCompareOn, false);
+      if (isComparing && previous && current !== previous) scheduleOnRN(onCompareChange, false);
     },
   );
 
@@ -55,8 +52,8 @@ export function EditorStage({ editor, assets, tool, isSaving }: EditorStageProps
             role="img"
             aria-label={isComparing ? 'Original photo' : 'Edited photo'}
             delayLongPress={COMPARE_DELAY_MS}
-            onLongPress={() => setIsCompareOn(canCompare)}
-            onPressOut={() => setIsCompareOn(false)}
+            onLongPress={() => onCompareChange(true)}
+            onPressOut={() => onCompareChange(false)}
             style={StyleSheet.absoluteFill}
           >
             <EditPreview
@@ -75,15 +72,6 @@ export function EditorStage({ editor, assets, tool, isSaving }: EditorStageProps
         {isComparing && <Pill text="Original" />}
         {isSaving && <Pill icon="download-outline" text="Saving…" />}
       </View>
-      {canCompare && (
-        <IconButton
-          icon="invert-mode"
-          label="Show original"
-          isOn={isComparing}
-          onPress={() => setIsCompareOn(!isComparing)}
-          style={[styles.compare, !isComparing && { backgroundColor: fixedColors.overlay }]}
-        />
-      )}
     </View>
   );
 }
@@ -92,5 +80,4 @@ const styles = StyleSheet.create({
   stage: { flex: 1, paddingHorizontal: STAGE_PADDING, paddingVertical: spacing.md },
   viewport: { flex: 1 },
   status: { alignSelf: 'center', pointerEvents: 'none', position: 'absolute', top: spacing.xl },
-  compare: { position: 'absolute', right: spacing.sm, top: spacing.xs },
 });

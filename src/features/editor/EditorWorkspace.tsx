@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { NavigationBar } from '@/components/Header';
-import { IconButton } from '@/components/IconButton';
+import { IconButton, ToolButton } from '@/components/IconButton';
 import { useLeaveConfirmation } from '@/components/useLeaveConfirmation';
 import { hasChanges } from '@/domain/editor/history';
 import { spacing } from '@/theme';
@@ -35,7 +35,13 @@ export function EditorWorkspace({ assets, loadGridSource }: EditorWorkspaceProps
   const output = useEditOutput(assets.capture, editor.recipe, confirmation.allowLeaving);
   const [tool, setTool] = useState<Tool>('filters');
   const [pickerPhotoCount, setPickerPhotoCount] = useState<number | null>(null);
+  const [isComparing, setIsComparing] = useState(false);
   const { isSaving } = output;
+
+  function selectTool(newTool: Tool) {
+    setIsComparing(false);
+    setTool(newTool);
+  }
 
   return (
     <>
@@ -64,7 +70,14 @@ export function EditorWorkspace({ assets, loadGridSource }: EditorWorkspaceProps
               style={styles.save}
             />
           </NavigationBar>
-          <EditorStage editor={editor} assets={assets} tool={tool} isSaving={isSaving} />
+          <EditorStage
+            editor={editor}
+            assets={assets}
+            tool={tool}
+            isSaving={isSaving}
+            isComparing={isComparing && !isSaving}
+            onCompareChange={setIsComparing}
+          />
           <View style={styles.panel}>
             {tool === 'filters' && <FilterPanel editor={editor} images={assets.images} />}
             {tool === 'adjust' && <AdjustPanel editor={editor} />}
@@ -77,7 +90,18 @@ export function EditorWorkspace({ assets, loadGridSource }: EditorWorkspaceProps
               />
             )}
           </View>
-          <ToolTabs tool={tool} onChange={setTool} />
+          <View style={styles.toolbar}>
+            <ToolTabs tool={tool} onChange={selectTool} />
+            <ToolButton
+              icon={isComparing ? 'eye' : 'eye-outline'}
+              label="Compare"
+              role="switch"
+              aria-checked={isComparing}
+              isHighlighted={isComparing}
+              disabled={!isChanged}
+              onPress={() => setIsComparing(!isComparing)}
+            />
+          </View>
         </View>
       ) : (
         <GridPicker
@@ -106,6 +130,7 @@ export function EditorWorkspace({ assets, loadGridSource }: EditorWorkspaceProps
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   inert: { pointerEvents: 'none' },
+  toolbar: { flexDirection: 'row', padding: spacing.xs },
   save: { marginLeft: spacing.xs },
   panel: { justifyContent: 'center', minHeight: PANEL_HEIGHT },
 });

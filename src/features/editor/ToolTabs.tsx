@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ToolButton } from '@/components/IconButton';
-import { spacing } from '@/theme';
 
 const TOOLS = [
   { tool: 'filters', label: 'Filters', icon: 'color-filter' },
@@ -31,5 +30,5 @@ export function ToolTabs(props: { tool: Tool; onChange: (tool: Tool) => void }) 
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  tabs: { flex: TOOLS.length, flexDirection: 'row' },
 });

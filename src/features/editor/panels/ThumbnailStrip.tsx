@@ -1,5 +1,5 @@
 import { Canvas, Picture } from '@shopify/react-native-skia';
-import { useState } from 'react';
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
@@ -38,16 +38,22 @@ export function ThumbnailStrip({ label, options, images, isMatted }: ThumbnailSt
     rect: { x: index * TILE_SIDE + inset, y: inset, width: side, height: side },
     cornerRadius: isMatted ? 1 : radius.tile,
   }));
-  // The selection starts in view when the panel opens again.
-  const [initialOffset] = useState(
-    () => Math.max(0, options.findIndex((option) => option.isSelected) - 2) * TILE_SIDE,
-  );
+  const scrollView = useRef<ScrollView>(null);
+
+  function revealSelection() {
+    const selectedIndex = options.findIndex((option) => option.isSelected);
+    scrollView.current?.scrollTo({
+      x: Math.max(0, selectedIndex - 2) * TILE_SIDE,
+      animated: false,
+    });
+  }
 
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      contentOffset={{ x: initialOffset, y: 0 }}
+      ref={scrollView}
+      onContentSizeChange={revealSelection}
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
