@@ -15,6 +15,10 @@ let context;
 
 const getControl = (name, role = 'button') => screen.getByRole(role, { name });
 
+function performAction(element, actionName) {
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
 function addPhoto(status = 'kept') {
   const bytes = createSolidJpeg('rgb(160, 80, 40)', { width: 150, height: 200 });
   return takePhoto(context, { bytes, preset: null, status });
@@ -81,6 +85,26 @@ test('one drag is one undo step', async () => {
   expect(getControl('Saturation', 'adjustable')).toHaveAccessibilityValue({ now: -60 });
 });
 
+test('a slider plays a haptic at its detent', async () => {
+  await openEditor();
+  await pressControl('Adjust', 'tab');
+  const playHaptic = jest.spyOn(context.services.haptics, 'play');
+  await dragSlider('Contrast', [30, 2]);
+  expect(playHaptic.mock.calls).toEqual([['selection']]);
+  expect(getControl('Contrast', 'adjustable')).toHaveAccessibilityValue({ now: 0 });
+});
+
+test('a caption is cut to 60 characters without splitting an emoji', async () => {
+  await openEditor();
+  await pressControl('Templates', 'tab');
+  await pressControl('Postcard', 'radio');
+  await pressControl('Add caption');
+  fireEvent.changeText(screen.getByLabelText('Caption'), `${'é'.repeat(59)}👷🏽`);
+  await pressControl('Done');
+  await pressControl('Save');
+  expect((await findOutput()).edit.caption).toBe('é'.repeat(59));
+});
+
 test('dragging a corner crops the saved photo, which the viewer then shows', async () => {
   await openEditor();
   await pressControl('Crop', 'tab');
@@ -95,9 +119,7 @@ test('dragging a corner crops the saved photo, which the viewer then shows', asy
 test('a screen reader can resize the crop', async () => {
   await openEditor();
   await pressControl('Crop', 'tab');
-  fireEvent(screen.getByLabelText(/^Crop area/), 'accessibilityAction', {
-    nativeEvent: { actionName: 'Shrink' },
-  });
+  performAction(screen.getByLabelText(/^Crop area/), 'Shrink');
   expect(screen.getByLabelText('Crop area, 87% wide, 87% high')).toBeOnTheScreen();
 });
 
@@ -147,8 +169,8 @@ test('a capture in Review can join a grid and be swapped, and stays undecided', 
   await pressControl('Grid 2', 'radio');
   await pressControl(/^Photo, /, 'checkbox');
   await pressControl('Make grid');
-  await pressControl('Grid photo 1', 'checkbox');
-  await pressControl('Grid photo 2', 'checkbox');
+  performAction(getControl('Grid photo 1', 'checkbox'), 'activate');
+  performAction(getControl('Grid photo 2', 'checkbox'), 'activate');
   await pressControl('Save');
 
   expect((await findOutput()).edit.sourceCaptureIds).toEqual([kept.id, pending.id]);

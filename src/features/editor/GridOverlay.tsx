@@ -3,7 +3,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Pill } from '@/components/Pill';
-import { Touchable } from '@/components/Touchable';
 import {
   layOutGrid,
   moveGridPhoto,
@@ -44,7 +43,6 @@ function GridCell({ editor, index, rect, isSelected, onPress }: GridCellProps) {
     scheduleOnRN(change, { gridPhotos: draft.get().gridPhotos });
   };
   const drag = Gesture.Pan()
-    .withTestId(`Grid photo ${index + 1}`)
     .maxPointers(1)
     .onChange(({ changeX, changeY }) =>
       updateDraft((live) => moveGridPhoto(live, rect, { x: changeX, y: changeY })),
@@ -55,11 +53,15 @@ function GridCell({ editor, index, rect, isSelected, onPress }: GridCellProps) {
       updateDraft((live) => zoomGridPhoto(live, live.zoom * scaleChange)),
     )
     .onEnd(commitDraft);
+  const tap = Gesture.Tap().onEnd((_, hasSucceeded) => {
+    if (hasSucceeded) scheduleOnRN(onPress);
+  });
 
   const changePhoto = (changed: GridPhoto) =>
     change({ gridPhotos: replaceGridPhoto(recipe.gridPhotos, index, changed) });
   const distance = rect.width * NUDGE_FRACTION;
   const nudgeActions = createNudgeActions({
+    onActivate: onPress,
     onMove: ({ x, y }) =>
       changePhoto(moveGridPhoto(photo, rect, { x: x * distance, y: y * distance })),
     onScale: (scale) => changePhoto(zoomGridPhoto(photo, photo.zoom * scale)),
@@ -67,18 +69,16 @@ function GridCell({ editor, index, rect, isSelected, onPress }: GridCellProps) {
   const frame = { left: rect.x, top: rect.y, width: rect.width, height: rect.height };
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, pinch)}>
-      <View collapsable={false} style={[styles.cell, frame]}>
-        <Touchable
-          label={`Grid photo ${index + 1}`}
-          role="checkbox"
-          aria-checked={isSelected}
-          accessibilityHint="Select two photos to swap them"
-          {...nudgeActions}
-          onPress={onPress}
-          style={[styles.target, isSelected && { borderColor: accent, borderWidth: 3 }]}
-        />
-      </View>
+    <GestureDetector gesture={Gesture.Race(drag, pinch, tap)}>
+      <View
+        accessible
+        role="checkbox"
+        aria-label={`Grid photo ${index + 1}`}
+        aria-checked={isSelected}
+        accessibilityHint="Select two photos to swap them"
+        {...nudgeActions}
+        style={[styles.cell, frame, isSelected && { borderColor: accent, borderWidth: 3 }]}
+      />
     </GestureDetector>
   );
 }
@@ -123,6 +123,5 @@ export function GridOverlay({ editor, size }: { editor: RecipeEditor; size: Size
 
 const styles = StyleSheet.create({
   cell: { position: 'absolute' },
-  target: { flex: 1 },
   hint: { alignSelf: 'center', pointerEvents: 'none', position: 'absolute', top: spacing.md },
 });

@@ -10,17 +10,19 @@ const DIRECTIONS: Record<string, Point> = {
 };
 const SCALE_STEP = 1.15;
 
-/** Returns the screen reader's alternative to dragging and resizing. */
+/** Returns the screen reader's alternatives to dragging, resizing and tapping. */
 export function createNudgeActions(handlers: {
   /** `direction` is a unit vector. */
   onMove: (direction: Point) => void;
   onScale: (scale: number) => void;
+  onActivate?: () => void;
 }): AccessibilityProps {
   const names = [...Object.keys(DIRECTIONS), 'Enlarge', 'Shrink'];
   return {
-    accessibilityActions: names.map((name) => ({ name, label: name })),
+    accessibilityActions: [{ name: 'activate' }, ...names.map((name) => ({ name, label: name }))],
     onAccessibilityAction({ nativeEvent: { actionName } }) {
-      if (actionName in DIRECTIONS) handlers.onMove(DIRECTIONS[actionName]);
+      if (actionName === 'activate') handlers.onActivate?.();
+      else if (actionName in DIRECTIONS) handlers.onMove(DIRECTIONS[actionName]);
       else handlers.onScale(actionName === 'Enlarge' ? SCALE_STEP : 1 / SCALE_STEP);
     },
   };
