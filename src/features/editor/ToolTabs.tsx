@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ToolButton } from '@/components/IconButton';
+import { TOUCH_TARGET } from '@/theme';
 
 const TOOLS = [
   { tool: 'filters', label: 'Filters', icon: 'color-filter' },
@@ -23,6 +24,7 @@ export function ToolTabs(props: { tool: Tool; onChange: (tool: Tool) => void }) 
           aria-selected={tool === props.tool}
           isHighlighted={tool === props.tool}
           onPress={() => props.onChange(tool)}
+          style={styles.tab}
         />
       ))}
     </View>
@@ -31,4 +33,6 @@ export function ToolTabs(props: { tool: Tool; onChange: (tool: Tool) => void }) 
 
 const styles = StyleSheet.create({
   tabs: { flex: TOOLS.length, flexDirection: 'row' },
+  // Widths follow the labels, so that none wraps on a narrow phone with large text.
+  tab: { flex: 0, flexBasis: 'auto', flexGrow: 1, minWidth: TOUCH_TARGET },
 });
