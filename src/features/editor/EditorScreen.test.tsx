@@ -60,10 +60,11 @@ test('the steps of a drag cause no decode and no render of the screen', async ()
   await openEditor();
   await pressControl('Adjust', 'tab');
   const decode = jest.spyOn(Skia.Image, 'MakeImageFromEncoded');
+  const { onUpdate } = getByGestureTestId('Contrast slider').handlers;
   const initialRenderCount = renderStage.mock.calls.length;
 
   for (const x of [220, 250, 280]) {
-    await act(async () => getByGestureTestId('Contrast slider').handlers.onUpdate({ x }));
+    await act(async () => onUpdate({ x }));
     await advanceTime(100);
   }
 

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { createPreviewCache } from '@/application/editor/previewCache';
 import type { Capture } from '@/domain/capture';
@@ -35,7 +36,9 @@ export function useEditorAssets(captureId: string) {
         setAssets({ capture, fonts, images: { [captureId]: image } }),
       (error) => setFailure({ error }),
     );
-    return () => cache.dispose();
+    const { dispose } = cache;
+    // The UI thread can draw the images until it has processed this unmount.
+    return () => scheduleOnUI(() => scheduleOnRN(dispose));
   }, [cache, captureId, context]);
 
   const loadGridSource: LoadGridSource = async (id) => {

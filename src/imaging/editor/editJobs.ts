@@ -4,12 +4,11 @@ import { Skia, type SkImage } from '@shopify/react-native-skia';
 
 import { layOutEdit, type Cell } from '@/domain/editor/layout';
 import type { EditSource, Recipe } from '@/domain/editor/recipe';
-import { createAppError } from '@/domain/errors';
 import { limitSize } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
 
 import { runWithDisposal, type Track } from '../disposal';
-import { renderImage } from '../images';
+import { copyToRasterImage, renderImage } from '../images';
 import {
   decodeStill,
   finishStill,
@@ -62,12 +61,7 @@ export function renderPreviewImage(
     rotationDegrees: 0,
     view: { x: -width / 2, y: -height / 2, width, height },
   };
-  return runWithDisposal((track) => {
-    const rasterImage = track(renderCell(context, bytes, cell)).makeNonTextureImage();
-    if (!rasterImage)
-      throw createAppError('out_of_memory', `Cannot copy the preview of ${source.id}.`);
-    return rasterImage;
-  });
+  return runWithDisposal((track) => copyToRasterImage(track(renderCell(context, bytes, cell))));
 }
 
 /** A single source keeps its colour profile. A grid converts each source to sRGB. */
