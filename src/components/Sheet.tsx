@@ -46,10 +46,12 @@ export interface SheetProps {
 function SheetPanel({ title, message, onClose, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const offset = useSharedValue(useWindowDimensions().height);
+  const windowHeight = useWindowDimensions().height;
+  const offset = useSharedValue(windowHeight);
   useBackButton(true, onClose);
 
-  // `SlideInDown` ends at the position measured at its start, which an opening keyboard covers.
+  // An `entering` animation ends at the frame measured at its start, even if the keyboard has
+  // moved since. So the panel slides by a transform, and the scrim has a fixed height.
   useEffect(() => offset.set(withTiming(0, { duration: ANIMATION_MS })), [offset]);
 
   const drag = Gesture.Pan()
@@ -65,7 +67,7 @@ function SheetPanel({ title, message, onClose, children }: SheetProps) {
       <Animated.View
         entering={FadeIn.duration(ANIMATION_MS)}
         exiting={FadeOut.duration(ANIMATION_MS)}
-        style={styles.scrim}
+        style={[styles.scrim, { height: windowHeight }]}
       >
         <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.backdrop} />
       </Animated.View>

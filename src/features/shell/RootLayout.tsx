@@ -25,6 +25,8 @@ function Navigator() {
     <PortalHost>
       <Stack screenOptions={{ headerShown: false, contentStyle: styles.root }}>
         <Stack.Screen name="(tabs)" />
+        {/* From iOS 26, a swipe anywhere goes back, which competes with the opacity slider. */}
+        <Stack.Screen name="watermark" options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="review" options={IMMERSIVE_OPTIONS} />
         <Stack.Screen name="viewer" options={IMMERSIVE_OPTIONS} />
         <Stack.Screen name="editor" options={IMMERSIVE_OPTIONS} />
