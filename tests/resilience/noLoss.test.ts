@@ -4,6 +4,8 @@ import { captureTable } from '@/data/captureRepository';
 import { scanPageTable } from '@/data/scanPageRepository';
 import { getCapturePaths } from '@/domain/capture';
 import { getPagePaths } from '@/domain/documents/page';
+import { getCreationTime } from '@/domain/time';
+import { createLibraryFileStem } from '@/export/fileName';
 import { parseJpeg } from '@/export/jpeg';
 import { decodeFakeVideo } from '@dev/fakes/fakeVideo';
 
@@ -31,7 +33,10 @@ async function listViolations({ services, ledger, getContext }) {
   const storedIds = new Set([...captures, ...pages, ...scans].map(({ id }) => id));
   const referencedPaths = [...captures.flatMap(getCapturePaths), ...pages.flatMap(getPagePaths)];
   const assets = [...services.photoLibrary.assets.values()];
-  const countAssets = ({ id }) => assets.filter(({ path }) => path.includes(id)).length;
+  // No two actions happen in the same second, so the file name identifies the capture.
+  const countAssets = (capture) =>
+    assets.filter(({ path }) => path.includes(createLibraryFileStem(getCreationTime(capture))))
+      .length;
   const videos = captures.filter(({ kind }) => kind === 'video');
 
   const violations = {
@@ -55,6 +60,12 @@ async function listViolations({ services, ledger, getContext }) {
       ({ localUri }) => !decodeFakeVideo(files.get(localUri)).hasOverlay,
     ),
     duplicatedInLibrary: captures.filter((capture) => countAssets(capture) > 1),
+    missingInLibrary: captures.filter(
+      (capture) =>
+        capture.libraryStatus === 'copied' &&
+        countAssets(capture) === 0 &&
+        !ledger.deletionRequestedIds.has(capture.id),
+    ),
     notOfferedToLibrary: captures.filter(
       ({ status, libraryStatus }) =>
         status === 'kept' && !['copied', 'unconfirmed'].includes(libraryStatus),

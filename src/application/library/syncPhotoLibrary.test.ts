@@ -1,4 +1,5 @@
 import { captureTable } from '@/data/captureRepository';
+import { insertCaptureFiles } from '@dev/sampleData/captureRows';
 import {
   createTestContext,
   getScenario,
@@ -28,6 +29,21 @@ test('60 kept captures are each copied once, after one prompt', async () => {
 
   expect(countAssets(context)).toBe(60);
   expect(request).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['photo', 'Jotlens_20270111_094107.jpg'],
+  ['burst_frame', 'Jotlens_20270111_094107_250.jpg'],
+])('a %s reaches the library unchanged, as %s', async (kind, expected) => {
+  const context = await createTestContext({ library: 'granted' });
+  const time = { createdAt: '2027-01-11T08:41:07.250Z', utcOffsetMinutes: 60 };
+  await insertCaptureFiles(context, bytes, [{ kind, libraryStatus: 'queued', ...time }]);
+
+  await syncPhotoLibrary(context, { mayPrompt: false });
+
+  const [asset] = context.services.photoLibrary.assets.values();
+  expect(asset.path.split('/').at(-1)).toBe(expected);
+  expect(asset.bytes).toEqual(bytes);
 });
 
 test('with access denied, captures stay in the app and the problem is reported', async () => {

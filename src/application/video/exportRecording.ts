@@ -3,6 +3,8 @@ import { recordingTable, unlinkRecording } from '@/data/recordingRepository';
 import { rejectAfterTimeout } from '@/domain/async';
 import type { Capture } from '@/domain/capture';
 import { getRecordingPath, type UnexportedRecording } from '@/domain/recording';
+import { getCreationTime } from '@/domain/time';
+import { createLibraryFileStem } from '@/export/fileName';
 import { encodePosterThumbnail } from '@/imaging/video';
 
 import type { AppContext } from '../appContext';
@@ -33,8 +35,10 @@ async function publishRecording(
   const videoPath = await exportClip(context, { ranges, size, stamp, outputDirectory });
   const thumbnailBytes = await createThumbnail(context, videoPath);
 
-  // The paths of a failed attempt can still be journalled for removal, so each has its own.
-  const fileName = `${id}-${system.createUuid()}`;
+  // A video is too large to copy for a rename, so its own file has the name for the library. The
+  // paths of a failed attempt can still be journalled for removal, so each attempt has a suffix.
+  const stem = createLibraryFileStem(getCreationTime(stamp.fields));
+  const fileName = `${stem}_${system.createUuid().slice(0, 8)}`;
   const capture = createCapture(
     {
       ...stamp.fields,

@@ -124,5 +124,8 @@ test('a library without Motion Photo gets the still and its paired clip', async 
 
   const { localUri, clipUri } = await takeMotionPhoto();
 
-  expect(listAssets(context).map(({ path }) => path)).toEqual([localUri, clipUri]);
+  const { files } = context.services.fileStorage;
+  const [still, clip] = listAssets(context);
+  expect([still.bytes, clip.bytes]).toEqual([files.get(localUri), files.get(clipUri)]);
+  expect(clip.path.split('/').at(-1)).toBe(still.path.split('/').at(-1).replace('.jpg', '.mp4'));
 });
