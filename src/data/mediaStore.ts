@@ -16,6 +16,10 @@ export interface MediaStore {
   createTemporaryDirectory(): Promise<string>;
   /** Runs `body` with a new temporary directory, and removes the directory afterwards. */
   runInTemporaryDirectory<Result>(body: (directory: string) => Promise<Result>): Promise<Result>;
+  /** Has the temporary `directory` removed together with any of `sourcePaths`. */
+  retainSharedFiles(directory: string, sourcePaths: string[]): void;
+  /** Removes the directory that `retainSharedFiles` was last given. Never rejects. */
+  removeSharedFiles(): Promise<void>;
   /** Removes the temporary files of earlier launches. */
   removeStaleTemporaryFiles(): Promise<void>;
   /** Removes journalled files. Never rejects: what remains is removed at the next launch. */
@@ -30,11 +34,18 @@ export function createMediaStore(
   // Each launch has its own directory, so recovery can run while new files are written.
   const launchId = createUuid();
   const createTemporaryPath = () => `${TEMPORARY_DIRECTORY}/${launchId}/${createUuid()}`;
+  let sharedFiles: { directory: string; sourcePaths: Set<string> } | null = null;
 
   async function createTemporaryDirectory(): Promise<string> {
     const path = createTemporaryPath();
     await fileStorage.createDirectory(path);
     return path;
+  }
+
+  async function removeSharedFiles(): Promise<void> {
+    const directory = sharedFiles?.directory;
+    sharedFiles = null;
+    if (directory) await Promise.allSettled([fileStorage.remove(directory)]);
   }
 
   return {
@@ -66,12 +77,17 @@ export function createMediaStore(
         await Promise.allSettled([fileStorage.remove(directory)]);
       }
     },
+    retainSharedFiles(directory, sourcePaths) {
+      sharedFiles = { directory, sourcePaths: new Set(sourcePaths) };
+    },
+    removeSharedFiles,
     async removeStaleTemporaryFiles() {
       for (const name of await fileStorage.listDirectory(TEMPORARY_DIRECTORY)) {
         if (name !== launchId) await fileStorage.remove(`${TEMPORARY_DIRECTORY}/${name}`);
       }
     },
     async removeUnreferencedFiles(paths) {
+      if (paths.some((path) => sharedFiles?.sourcePaths.has(path))) await removeSharedFiles();
       const results = await Promise.allSettled(paths.map((path) => fileStorage.remove(path)));
       const removedPaths = paths.filter((_, index) => results[index].status === 'fulfilled');
       if (removedPaths.length === 0) return;

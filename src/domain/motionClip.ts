@@ -22,7 +22,7 @@ export interface ClipRange {
   endMs: number;
 }
 
-export function getClipDurationMs(ranges: ClipRange[]): number {
+export function getClipDurationMs(ranges: Omit<ClipRange, 'path'>[]): number {
   return ranges.reduce((total, range) => total + range.endMs - range.startMs, 0);
 }
 

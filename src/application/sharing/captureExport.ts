@@ -8,6 +8,7 @@ import { replaceJpegMetadata } from '@/export/exif';
 import { createFileName } from '@/export/fileName';
 
 import type { AppContext } from '../appContext';
+import { exportVideoInTime, readVideoInfo } from '../video/exportClip';
 import { attributeError } from './exportErrors';
 import { exportEachItem, type ExportOptions } from './shareExport';
 
@@ -92,17 +93,17 @@ export async function writeWithoutLocation(
   capture: Capture,
   outputPath: string,
 ): Promise<void> {
-  const { fileStorage, videoExporter } = context.services;
+  const { fileStorage } = context.services;
   if (capture.kind !== 'video') {
     const bytes = await fileStorage.readBytes(capture.localUri);
     const metadata = createPhotoMetadata(getCreationTime(capture), null);
     return fileStorage.writeBytes(outputPath, replaceJpegMetadata(bytes, metadata));
   }
   const uri = fileStorage.getUri(capture.localUri);
-  const { durationMs } = await videoExporter.getVideoInfo(uri).catch((error) => {
+  const { durationMs } = await readVideoInfo(context, capture.localUri).catch((error) => {
     throw createAppError('missing_file', `${capture.localUri} is not a playable video: ${error}`);
   });
-  await videoExporter.exportVideo({
+  await exportVideoInTime(context, {
     ranges: [{ uri, startMs: 0, endMs: durationMs }],
     overlayUri: null,
     location: null,

@@ -55,6 +55,7 @@ export function createCaptionText(
     createParagraph('kicker', heading + duration),
     createParagraph('time', formatTime(time, 'HH:mm:ss')),
     createParagraph('detail', `${formatTime(time, DATE_PATTERN)} · ${utcOffset}`),
+    ...createField('Stamped time', capture.isEdit ? capture.watermarkText?.time : null),
     ...createField('Place', capture.watermarkText?.place),
     ...createField('Note', capture.watermarkText?.note),
     ...createField('Saved location', coordinates && formatCoordinates(coordinates)),

@@ -25,7 +25,7 @@ import { shareExport, writeStreamedFile, yieldUnlessAborted } from './shareExpor
 export const CHUNK_BYTE_COUNT = 1024 * 1024;
 
 const CSV_FILE_NAME = 'Check-ins.csv';
-const CSV_COLUMNS = ['File', 'Date', 'Time', 'Time zone', 'Type', 'Place', 'Note'];
+const CSV_COLUMNS = ['File', 'Date', 'Time', 'Time zone', 'Type', 'Stamped time', 'Place', 'Note'];
 const LOCATION_COLUMNS = ['Latitude', 'Longitude'];
 
 function createCsvRow(capture: Capture, fileName: string, options: CaptureExportOptions) {
@@ -37,6 +37,7 @@ function createCsvRow(capture: Capture, fileName: string, options: CaptureExport
     formatTime(time, 'HH:mm:ss'),
     `UTC${formatUtcOffset(time.utcOffsetMinutes)}`,
     formatCaptureType(capture),
+    capture.watermarkText?.time ?? null,
     capture.watermarkText?.place ?? null,
     capture.watermarkText?.note ?? null,
   ];
@@ -109,5 +110,6 @@ export async function shareArchive(
     );
     return [{ path, mimeType: 'application/zip' }];
   };
-  await shareExport(context, writeFiles, options);
+  const sourcePaths = captures.map((capture) => capture.localUri);
+  await shareExport(context, writeFiles, { ...options, sourcePaths });
 }

@@ -53,5 +53,6 @@ export async function shareCaptures(
     });
     return files;
   };
-  await shareExport(context, writeFiles, options);
+  const sourcePaths = captures.map((capture) => capture.localUri);
+  await shareExport(context, writeFiles, { ...options, sourcePaths });
 }

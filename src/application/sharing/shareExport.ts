@@ -15,22 +15,19 @@ export interface ExportOptions {
   onPrepared?: () => void;
 }
 
-/** On Android the receiving app reads the files after `shareFiles` has resolved. */
-const lastSharedDirectories = new WeakMap<AppContext, string>();
-
 /**
  * Runs `writeFiles` in a new temporary directory and opens the system share sheet for its result.
- * A failed or cancelled export is removed at once, and a shared one at the next share or launch.
+ * A failed or cancelled export is removed at once. On Android the receiving app reads the files
+ * later, so a shared export stays until the next share or launch, or until a source is deleted.
  * @throws `cancelled` when `options.signal` aborts.
  */
 export async function shareExport(
   context: AppContext,
   writeFiles: (outputDirectory: string) => Promise<ExportedFile[]>,
-  options: ExportOptions = {},
+  options: ExportOptions & { sourcePaths?: string[] } = {},
 ): Promise<void> {
   const { fileStorage, sharing, system } = context.services;
-  const previousDirectory = lastSharedDirectories.get(context);
-  if (previousDirectory) await Promise.allSettled([fileStorage.remove(previousDirectory)]);
+  await context.mediaStore.removeSharedFiles();
 
   const outputDirectory = await context.mediaStore.createTemporaryDirectory();
   try {
@@ -42,7 +39,7 @@ export async function shareExport(
     await sharing.shareFiles(
       files.map(({ path, mimeType }) => ({ uri: fileStorage.getUri(path), mimeType })),
     );
-    lastSharedDirectories.set(context, outputDirectory);
+    context.mediaStore.retainSharedFiles(outputDirectory, options.sourcePaths ?? []);
   } catch (error) {
     await Promise.allSettled([fileStorage.remove(outputDirectory)]);
     throw error;

@@ -120,5 +120,6 @@ export async function shareReport(
     );
     return [{ path, mimeType: 'application/pdf' }];
   };
-  await shareExport(context, writeFiles, options);
+  const sourcePaths = captures.map((capture) => capture.localUri);
+  await shareExport(context, writeFiles, { ...options, sourcePaths });
 }

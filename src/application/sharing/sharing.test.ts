@@ -4,6 +4,7 @@ import { createPhotoMetadata } from '@/domain/photoMetadata';
 import { replaceJpegMetadata } from '@/export/exif';
 import { parseJpeg } from '@/export/jpeg';
 import { decodeFakeVideo, encodeFakeVideo } from '@dev/fakes/fakeVideo';
+import { trackSkiaObjects } from '@dev/node/trackSkiaObjects';
 import {
   createStampFields,
   insertCaptureFiles,
@@ -19,6 +20,7 @@ import {
 } from '@tests/support/testContext';
 import { createSolidJpeg } from '@tests/support/testImages';
 
+import { deleteCaptures } from '../capture/deleteCaptures';
 import { updateSettings } from '../preferences';
 import { CHUNK_BYTE_COUNT, shareArchive } from './shareArchive';
 import { shareCaptures } from './shareCaptures';
@@ -36,6 +38,7 @@ let context;
 beforeEach(async () => {
   context = await createTestContext();
 });
+afterEach(() => jest.useRealTimers());
 
 const insertPhotos = (rows) =>
   insertCaptureFiles(
@@ -74,6 +77,16 @@ describe('files', () => {
       durationMs: 2400,
       location,
     });
+  });
+
+  test('a video whose location removal never settles times out', async () => {
+    const ids = await insertCaptureFiles(context, VIDEO, [{ kind: 'video', ...COORDINATES }]);
+    getScenario(context).video = 'timeout';
+    jest.useFakeTimers();
+    const rejection = expect(shareCaptures(context, ids)).rejects.toThrow('[timeout]');
+    await jest.advanceTimersByTimeAsync(60_000);
+    await rejection;
+    expect(context.services.system.state.wakeLockCount).toBe(0);
   });
 
   test('photos of the same second get distinct names', async () => {
@@ -122,6 +135,25 @@ describe('the report', () => {
     expect(pages[1].imageSizes).toContainEqual({ width: 120, height: 160 });
   });
 
+  test('an edit has the time of its stamp besides its own', async () => {
+    const row = { createdAt: '2027-01-11T16:00:00.000Z', isEdit: true, ...createStampFields('A') };
+    await shareReport(context, await insertPhotos([row]));
+    expect(readReport().pages[0].text).toMatch(
+      /17:00:00\n.*\nStamped time\nMon 11 Jan 2027, 09:41/,
+    );
+  });
+
+  test('holds no more pixels for 8 photos than for 2', async () => {
+    const ids = await insertPhotos(Array(8).fill({}));
+    async function measurePeakByteCount(photoCount) {
+      const tracker = trackSkiaObjects();
+      await shareReport(context, ids.slice(0, photoCount)).finally(tracker.stop);
+      expect(tracker.listLiveObjects()).toEqual([]);
+      return tracker.getPeakPixelByteCount();
+    }
+    expect(await measurePeakByteCount(8)).toBe(await measurePeakByteCount(2));
+  });
+
   test.each([false, true])('lists coordinates only for includesLocation %s', async (isOn) => {
     await shareReport(context, await insertPhotos([{}]), { includesLocation: isOn });
     expect(readReport().pages[0].text.includes('-0.50000, -90.25000')).toBe(isOn);
@@ -138,8 +170,11 @@ describe('the archive', () => {
     const files = readArchive();
     expect([...files.keys()]).toEqual(['Check-ins.csv', PHOTO_NAME]);
     expect(readCsv(files.get('Check-ins.csv'))).toEqual([
-      ['File', 'Date', 'Time', 'Time zone', 'Type', 'Place', 'Note'],
-      [PHOTO_NAME, '2027-01-11', '09:41:07', 'UTC+01:00', 'Photo', 'Roma', `'=SUM(A1) "工地"`],
+      ['File', 'Date', 'Time', 'Time zone', 'Type', 'Stamped time', 'Place', 'Note'],
+      [
+        ...[PHOTO_NAME, '2027-01-11', '09:41:07', 'UTC+01:00', 'Photo'],
+        ...['Mon 11 Jan 2027, 09:41', 'Roma', `'=SUM(A1) "工地"`],
+      ],
     ]);
     expect(await readGps(files.get(PHOTO_NAME))).toBeUndefined();
   });
@@ -217,6 +252,23 @@ describe.each([
   test('names a capture whose file is missing', async () => {
     const [missing] = await insertCaptureRows(context, [{}]);
     await expectFailure([...(await insertPhotos([{}])), missing.id], { capture: missing });
+  });
+
+  test('removes the shared file with one of its captures, and with no other', async () => {
+    const [sharedId, otherId] = await insertPhotos([{}, {}]);
+    await share(context, [sharedId]);
+    await deleteCaptures(context, [otherId], { includesLibrary: false });
+    expect(listTemporaryPaths()).toHaveLength(1);
+    await deleteCaptures(context, [sharedId], { includesLibrary: false });
+    expect(listFilePaths(context)).toEqual([]);
+  });
+
+  test('leaves no file when a capture is deleted during the export', async () => {
+    const ids = await insertPhotos([{}, {}]);
+    const onProgress = (completedCount) =>
+      completedCount === 1 && deleteCaptures(context, ids, { includesLibrary: false });
+    await expect(share(context, ids, { onProgress })).rejects.toThrow('[missing_file]');
+    expect(listFilePaths(context)).toEqual([]);
   });
 
   test('keeps the shared file until the next share or launch', async () => {

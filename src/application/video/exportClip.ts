@@ -3,7 +3,7 @@ import type { Size } from '@/domain/geometry';
 import { getClipDurationMs, type ClipRange } from '@/domain/motionClip';
 import type { Stamp } from '@/domain/recording';
 import { renderVideoOverlay } from '@/imaging/video';
-import type { VideoInfo } from '@/services/VideoExporter';
+import type { VideoExportRequest, VideoInfo } from '@/services/VideoExporter';
 
 import type { AppContext } from '../appContext';
 
@@ -16,12 +16,20 @@ export function readVideoInfo({ services }: AppContext, path: string): Promise<V
   return rejectAfterTimeout(info, VIDEO_CALL_TIMEOUT_MS);
 }
 
+/** @throws `timeout` when the native export is stuck. */
+export function exportVideoInTime(context: AppContext, request: VideoExportRequest): Promise<void> {
+  return rejectAfterTimeout(
+    context.services.videoExporter.exportVideo(request),
+    VIDEO_CALL_TIMEOUT_MS + MAX_EXPORT_SLOWDOWN * getClipDurationMs(request.ranges),
+  );
+}
+
 /** Joins `ranges`, burns in the stamp, and returns the path of the result in `outputDirectory`. */
 export async function exportClip(
   context: AppContext,
   request: { ranges: ClipRange[]; size: Size; stamp: Stamp; outputDirectory: string },
 ): Promise<string> {
-  const { fileStorage, imageWorker, videoExporter } = context.services;
+  const { fileStorage, imageWorker } = context.services;
   const { ranges, stamp, outputDirectory } = request;
   const overlayPath = `${outputDirectory}/overlay.png`;
   const outputPath = `${outputDirectory}/clip.mp4`;
@@ -31,14 +39,11 @@ export async function exportClip(
     const overlay = await imageWorker.run(renderVideoOverlay, { size, watermark: stamp.watermark });
     await fileStorage.writeBytes(overlayPath, overlay);
   }
-  await rejectAfterTimeout(
-    videoExporter.exportVideo({
-      ranges: ranges.map(({ path, ...range }) => ({ ...range, uri: fileStorage.getUri(path) })),
-      overlayUri: stamp.watermark ? fileStorage.getUri(overlayPath) : null,
-      location: stamp.coordinates,
-      outputUri: fileStorage.getUri(outputPath),
-    }),
-    VIDEO_CALL_TIMEOUT_MS + MAX_EXPORT_SLOWDOWN * getClipDurationMs(ranges),
-  );
+  await exportVideoInTime(context, {
+    ranges: ranges.map(({ path, ...range }) => ({ ...range, uri: fileStorage.getUri(path) })),
+    overlayUri: stamp.watermark ? fileStorage.getUri(overlayPath) : null,
+    location: stamp.coordinates,
+    outputUri: fileStorage.getUri(outputPath),
+  });
   return outputPath;
 }
