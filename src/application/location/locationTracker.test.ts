@@ -20,7 +20,7 @@ async function startTracking({ placeStyle = 'coords', geocoder = 'success' } = {
   const stopWatching = context.locationTracker.startWatching({
     needsPlaceName: placeStyle === 'name',
   });
-  const emitFix = (overrides = {}) => watch.mock.calls[0][0](createFix(overrides));
+  const emitFix = (overrides = {}) => watch.mock.lastCall[0](createFix(overrides));
   return { context, emitFix, stopWatching, stopProvider };
 }
 
@@ -90,6 +90,23 @@ test('the geocoder is asked once while the phone stays in one spot', async () =>
   emitFix({ latitude: 41.8903 });
 
   expect(getPlaceName).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [41.89021, 1],
+  [41.9, 2],
+])('a new watch at latitude %d brings the geocoder calls to %i', async (latitude, callCount) => {
+  const { context, emitFix, stopWatching } = await startTracking({ placeStyle: 'name' });
+  const getPlaceName = jest.spyOn(context.services.location, 'getPlaceName');
+  emitFix();
+  await jest.advanceTimersByTimeAsync(0);
+  stopWatching();
+
+  context.locationTracker.startWatching({ needsPlaceName: true });
+  emitFix({ latitude });
+
+  expect(await getPlaceAfter(takePhoto(context), 0)).toMatch('Piazza del Colosseo');
+  expect(getPlaceName).toHaveBeenCalledTimes(callCount);
 });
 
 test('the geocoder is never asked for a stamp with coordinates', async () => {

@@ -72,7 +72,8 @@ export function createLocationTracker(provider: LocationProvider): LocationTrack
       isStopped = true;
       // Waiting captures take the last fix before it is cleared.
       state.setState({ isWatching: false });
-      state.setState(IDLE_STATE);
+      // The place name stays, so that returning from each Review does not ask the geocoder again.
+      state.setState({ fix: null });
       void watch.then((stopWatch) => stopWatch?.());
     };
   }
