@@ -12,6 +12,8 @@ import {
   moveScene,
 } from '@tests/support/nightFrames';
 import { createTestContext, getScenario } from '@tests/support/testContext';
+import { decodePixels } from '@tests/support/testImages';
+import { createPreset, findBounds } from '@tests/support/watermarkFixtures';
 
 import { createCaptureContext } from '../capture/captureContext';
 import { captureNight } from './captureNight';
@@ -88,6 +90,19 @@ test('eight locked frames are merged into a Night photo, with progress', async (
   const steps = onProgress.mock.calls.map(([{ phase, fraction }]) => `${phase} ${fraction}`);
   expect(steps).toEqual([...steps].sort());
   expect([steps[0], steps.at(-1)]).toEqual(['holding 0', 'merging 1']);
+});
+
+test('a merged photo has the watermark in its corner', async () => {
+  const preset = createPreset({ layout: 'memory', size: 'L', colorHex: '#0000FF' });
+  const captureContext = { ...createCaptureContext(context, 'night'), preset };
+
+  const { capture, outcome } = await runCapture(createHandheldSource, { captureContext });
+
+  const saved = decodePixels(context.services.fileStorage.files.get(capture.localUri));
+  const bounds = findBounds(saved, ([red, , blue]) => blue - red > 60);
+  expect(outcome).toBe('merged');
+  expect(bounds.right).toBeGreaterThan(bounds.left);
+  expect(bounds.top).toBeGreaterThan(saved.height / 2);
 });
 
 test('after shake, the sharpest frame is saved as a plain photo', async () => {
