@@ -65,7 +65,7 @@ function getInnerIndex(image: LumaImage, x: number, y: number): number {
   return row * width + column;
 }
 
-function samplePatch(image: ColorImage, x: number, y: number): Patch {
+export function samplePatch(image: ColorImage, x: number, y: number): Patch {
   const { pixels, width } = image.luma;
   const index = getInnerIndex(image.luma, x, y);
   const center = pixels[index];

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import fc from 'fast-check';
 
+import { WHOLE_IMAGE_QUAD } from '@/domain/documents/page';
 import { createFrame, createPagePhoto, projectSheet, TILTED_QUAD } from '@dev/fixtures/pagePhoto';
 import { trackSkiaObjects } from '@dev/node/trackSkiaObjects';
 import { isolateWorklet } from '@tests/support/isolateWorklet';
@@ -22,6 +23,7 @@ const createStripes = (count) =>
   }));
 const SHADOW = { x: 0, y: 0.55, width: 1, height: 0.45, color: 'rgba(0, 0, 0, 0.4)' };
 const THUMB = { x: 0, y: 0.5, width: 0.24, height: 0.08, color: '#be876e' };
+const BOX = { x: 0.15, y: 0.4, width: 0.7, height: 0.38, color: '#334455' };
 const RECEIPT_POSE = { pitch: 0.2, yaw: 0, roll: 0.2, focalLength: 0.78 };
 
 const PAGE_SCENES = [
@@ -69,6 +71,13 @@ describe('detectPageInStill', () => {
     const expected = CUT_QUAD.map(({ x, y }) => ({ x, y: Math.min(1, y) }));
 
     expect(getCornerError(detectInStill({ quad: CUT_QUAD }), expected)).toBeLessThan(0.01);
+  });
+
+  test.each([
+    ['table', [BOX, { x: 0.156, y: 0.404, width: 0.688, height: 0.372, color: '#e4e0d6' }]],
+    ['picture', [BOX]],
+  ])('does not crop a page that fills the frame to its %s', (_, pictures) => {
+    expect(detectInStill({ quad: WHOLE_IMAGE_QUAD, pictures })).toBeNull();
   });
 
   test.each(SCENES_WITHOUT_PAGE)('finds no page in %s', (name) => {

@@ -6,8 +6,9 @@ import type { LumaImage } from '@/domain/still';
 import { mergeSegments } from './lines';
 import { normalizeQuad } from './polygons';
 import { findCandidates } from './quadSearch';
+import { createScene } from './scene';
 import { findSegments } from './segments';
-import { createScene, selectPage } from './selectPage';
+import { selectPage } from './selectPage';
 import { FRAME_WEIGHTS } from './weights';
 
 /** The longer side, in pixels, of the image that `detectPageInFrame` is designed for. */

@@ -11,8 +11,9 @@ import { createFrameBorders, mergeSegments } from './lines';
 import { normalizeQuad } from './polygons';
 import { findCandidates } from './quadSearch';
 import { refineCorners } from './refineCorners';
+import { createScene } from './scene';
 import { findSegments, type Segment } from './segments';
-import { createScene, selectPage } from './selectPage';
+import { selectPage } from './selectPage';
 import { createStillPlanes, type StillPlanes } from './stillPlanes';
 import { STILL_WEIGHTS } from './weights';
 

@@ -100,8 +100,8 @@ test('the thumbnail is at most 480 pixels, and neither image has metadata', asyn
   const page = renderSample({ size: { width: 600, height: 800 } }, { look: 'original' });
 
   expect(decodePixels(page.thumbnailBytes).height).toBe(480);
-  expect(await exifr.parse(page.bytes)).toBeUndefined();
-  expect(await exifr.parse(page.thumbnailBytes)).toBeUndefined();
+  expect(await exifr.parse(page.bytes, { icc: true })).toBeUndefined();
+  expect(await exifr.parse(page.thumbnailBytes, { icc: true })).toBeUndefined();
 });
 
 test('a quad of less than a pixel still gives an image', () => {

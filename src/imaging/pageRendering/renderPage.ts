@@ -5,6 +5,7 @@ import { FilterMode, MipmapMode, Skia, type SkImage } from '@shopify/react-nativ
 import { clamp, limitSize, scaleSize, type Quad, type Size } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
 import type { PageLook } from '@/domain/pageLook';
+import { assembleJpeg, parseJpeg } from '@/export/jpeg';
 
 import { runWithDisposal } from '../disposal';
 import { decodeImage, encodeJpeg, getImageSize, renderImage, resizeImage } from '../images';
@@ -85,11 +86,16 @@ function rectifyPage(context: ImagingContext, photo: SkImage, quad: Quad): SkIma
   });
 }
 
+/** Skia embeds a colour profile, which every page of a PDF would repeat. */
+function encodeBareJpeg(image: SkImage, quality: number): Uint8Array {
+  return assembleJpeg([], parseJpeg(encodeJpeg(image, quality)).imageSegments);
+}
+
 /** Returns the best of `JPEG_QUALITIES` within `TARGET_BYTE_COUNT`, or else the last. */
 function encodePage(page: SkImage): Uint8Array {
-  let bytes = encodeJpeg(page, JPEG_QUALITIES[0]);
+  let bytes = encodeBareJpeg(page, JPEG_QUALITIES[0]);
   for (const quality of JPEG_QUALITIES.slice(1)) {
-    if (bytes.length > TARGET_BYTE_COUNT) bytes = encodeJpeg(page, quality);
+    if (bytes.length > TARGET_BYTE_COUNT) bytes = encodeBareJpeg(page, quality);
   }
   return bytes;
 }
@@ -116,7 +122,7 @@ export function renderPage(context: ImagingContext, request: PageRenderRequest):
     const thumbnail = track(resizeImage(context, page, limitSize(size, THUMBNAIL_SIDE)));
     return {
       bytes: encodePage(page),
-      thumbnailBytes: encodeJpeg(thumbnail, THUMBNAIL_QUALITY),
+      thumbnailBytes: encodeBareJpeg(thumbnail, THUMBNAIL_QUALITY),
       width: size.width,
       height: size.height,
     };
