@@ -140,3 +140,19 @@ test('sharing sends the edit without a location, and saves nothing', async () =>
   expect(await readCoordinates(file.bytes)).toBeUndefined();
   expect(await captureTable.select(context.database)).toHaveLength(1);
 });
+
+test('a shared edit is removed with its source', async () => {
+  await shareEdit(context, createEdit());
+  await removeCaptures(context, [source.id]);
+
+  expect(listFilePaths(context)).toEqual([]);
+});
+
+test('a source that is deleted while its edit waits to be saved leaves nothing', async () => {
+  void context.saveQueue.enqueue(() => removeCaptures(context, [source.id]));
+
+  await expect(saveEdit(context, createEdit())).rejects.toThrow('[missing_file]');
+
+  expect(await captureTable.select(context.database)).toEqual([]);
+  expect(listFilePaths(context)).toEqual([]);
+});

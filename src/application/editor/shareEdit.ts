@@ -1,4 +1,5 @@
-import type { Recipe } from '@/domain/editor/recipe';
+import { listCapturesById } from '@/data/captureRepository';
+import { listSourceIds, type Recipe } from '@/domain/editor/recipe';
 import { createPhotoMetadata } from '@/domain/photoMetadata';
 import { formatTime, getLocalTime } from '@/domain/time';
 
@@ -8,7 +9,7 @@ import { shareExport, type ExportOptions } from '../sharing/shareExport';
 import { renderEdit } from './editSources';
 
 /** Shares the edit at full resolution, without GPS metadata. It saves nothing. */
-export function shareEdit(
+export async function shareEdit(
   context: AppContext,
   recipe: Recipe,
   options: ExportOptions = {},
@@ -22,5 +23,7 @@ export function shareEdit(
     await context.services.fileStorage.writeBytes(`${pathStem}.jpg`, bytes);
     return [await convertToPreferredFormat(context, `${pathStem}.jpg`, `${pathStem}.heic`)];
   };
-  return shareExport(context, writeFiles, options);
+  const sources = await listCapturesById(context.database, listSourceIds(recipe));
+  const sourcePaths = sources.map((source) => source.localUri);
+  await shareExport(context, writeFiles, { ...options, sourcePaths });
 }
