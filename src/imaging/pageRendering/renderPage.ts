@@ -42,7 +42,7 @@ const HALF_CONFIDENCE_SKEW = 0.12;
 /** Bilinear sampling aliases beyond this reduction. */
 const MAXIMUM_WARP_REDUCTION = 2;
 const TARGET_BYTE_COUNT = 350_000;
-const JPEG_QUALITIES = [85, 72, 60, 50];
+const JPEG_QUALITIES = [85, 72, 60, 50, 40, 32];
 const THUMBNAIL_SIDE = 480;
 const THUMBNAIL_QUALITY = 80;
 
