@@ -26,7 +26,7 @@ export function EmptyState({ title, message, icon, tone, illustration, action }:
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {!isTextLarge && (illustration ?? (icon && <IconTile name={icon} tone={tone} size={72} />))}
         <View style={styles.texts}>
-          <Text variant="title" role="heading" isCentered isCompact>
+          <Text variant="title" role="heading" isCentered>
             {title}
           </Text>
           <Text color="secondaryText" isCentered>

@@ -2,7 +2,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Pill } from '@/components/Pill';
+import { HintPill } from '@/components/HintPill';
 import { useLayoutSize } from '@/components/useLayoutSize';
 import { getOriginalRecipe } from '@/domain/editor/recipe';
 import { spacing } from '@/theme';
@@ -68,9 +68,9 @@ export function EditorStage(props: EditorStageProps) {
         {size && isCropping && <CropOverlay editor={editor} size={size} />}
         {size && isArranging && <GridOverlay editor={editor} size={size} />}
       </View>
-      <View aria-live="polite" style={styles.status}>
-        {isComparing && <Pill text="Original" />}
-        {isSaving && <Pill icon="download-outline" text="Saving…" />}
+      <View style={styles.status}>
+        {isComparing && <HintPill text="Original" />}
+        {isSaving && <HintPill icon="download-outline" text="Saving…" />}
       </View>
     </View>
   );

@@ -6,6 +6,7 @@ import { PhotoPickerGrid } from '@/components/captures/PhotoPickerGrid';
 import { EmptyState, LoadFailedState, LoadingState } from '@/components/EmptyState';
 import { NavigationBar } from '@/components/Header';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useBackButton } from '@/components/useBackButton';
 import { listGalleryItems } from '@/data/galleryRepository';
 import type { Capture } from '@/domain/capture';
@@ -36,6 +37,7 @@ function PhotoSelection({ photoCount, editor, source, loadGridSource, onClose }:
   );
   const [isLoading, setIsLoading] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  useAnnouncement(errorMessage);
   const missingCount = photoCount - selectedIds.length;
   const isOpen = useRef(true);
   useEffect(() => () => void (isOpen.current = false), []);
@@ -73,11 +75,11 @@ function PhotoSelection({ photoCount, editor, source, loadGridSource, onClose }:
       />
       <View style={styles.footer}>
         {errorMessage ? (
-          <Text variant="secondary" color="accent" role="alert" isCentered>
+          <Text variant="secondary" color="accent" role="alert" isCentered isCompact>
             {errorMessage}
           </Text>
         ) : (
-          <Text variant="secondary" color="secondaryText" aria-live="polite" isCentered>
+          <Text variant="secondary" color="secondaryText" isCentered isCompact>
             {selectedIds.length} of {photoCount} picked
             {selectedIds.includes(source.id) && ', including the one you’re editing'}
           </Text>

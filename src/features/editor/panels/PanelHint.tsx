@@ -18,7 +18,7 @@ export function PanelHint({ text, action }: PanelHintProps) {
         color="secondaryText"
         isCentered={!action}
         isCompact
-        numberOfLines={2}
+        numberOfLines={3}
         style={styles.text}
       >
         {text}
