@@ -11,19 +11,18 @@ import type { RecipeEditor } from '../useRecipeEditor';
 
 interface DraftSliderProps extends Omit<ComponentProps<typeof Slider>, 'onChangeEnd'> {
   editor: RecipeEditor;
-  /** A worklet. */
-  getChanges: (value: number) => Partial<Recipe>;
+  getChangesWorklet: (value: number) => Partial<Recipe>;
 }
 
 /** Changes the draft during a drag, and adds one undo step at its end. */
-export function DraftSlider({ editor, getChanges, ...slider }: DraftSliderProps) {
+export function DraftSlider({ editor, getChangesWorklet, ...slider }: DraftSliderProps) {
   const { draft, change } = editor;
   const liveValue = useSharedValue(slider.value);
   useAnimatedReaction(
     () => liveValue.get(),
     (value, previousValue) => {
       if (previousValue === null || value === previousValue) return;
-      draft.set({ ...draft.get(), ...getChanges(value) });
+      draft.set({ ...draft.get(), ...getChangesWorklet(value) });
     },
   );
   return (
@@ -34,7 +33,7 @@ export function DraftSlider({ editor, getChanges, ...slider }: DraftSliderProps)
       <Slider
         {...slider}
         liveValue={liveValue}
-        onChangeEnd={(value) => change(getChanges(value))}
+        onChangeEnd={(value) => change(getChangesWorklet(value))}
       />
     </View>
   );

@@ -34,7 +34,7 @@ export function RecipeSlider(props: { editor: RecipeEditor; field: keyof typeof 
       {...SLIDERS[field]}
       editor={editor}
       value={editor.recipe[field]}
-      getChanges={getChanges}
+      getChangesWorklet={getChanges}
     />
   );
 }

@@ -20,7 +20,7 @@ export function ZoomSlider({ editor, index }: { editor: RecipeEditor; index: num
       minimum={100}
       maximum={MAX_GRID_ZOOM * 100}
       formatValue={(percent) => `${(percent / 100).toFixed(1)}×`}
-      getChanges={getChanges}
+      getChangesWorklet={getChanges}
     />
   );
 }
