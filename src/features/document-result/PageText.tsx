@@ -45,7 +45,7 @@ export function PageText({ page, pageNumber, drafts, isEditing, onEditingChange 
       {!isEditing && <PageNotice page={page} drafts={drafts} />}
       <Card style={[styles.card, isEditing && { borderColor: colors.accent }]}>
         {isBusy ? (
-          <View aria-live="polite" style={styles.progress}>
+          <View style={styles.progress}>
             <ActivityIndicator color={colors.secondaryText} aria-hidden />
             <Text color="secondaryText" isCentered>
               {page.status === 'rendering' ? 'Preparing the page…' : 'Reading the text…'}

@@ -6,6 +6,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { CameraErrorState } from '@/components/CameraGate';
+import { HintPill } from '@/components/HintPill';
 import { IconButton } from '@/components/IconButton';
 import { Pill } from '@/components/Pill';
 import { ProgressSheet } from '@/components/ProgressSheet';
@@ -141,8 +142,8 @@ export function DocumentScanner({ isTorchOn, onTorchAvailabilityChange }: Scanne
                 />
               )}
             </View>
-            <View aria-live="polite" style={styles.hint}>
-              <Pill text={getHint()} />
+            <View style={styles.hint}>
+              <HintPill text={getHint()} />
             </View>
             {lastPage && (
               <View style={styles.lastPage}>
