@@ -109,7 +109,9 @@ async function resumeRecordings(context: AppContext, ids: string[]): Promise<voi
 }
 
 /** Never rejects: what fails again stays in `failedRecordingIds`. */
-export function retryFailedRecordings(context: AppContext): Promise<void> {
+export async function retryFailedRecordings(context: AppContext): Promise<void> {
+  // An export that the background interrupted can report its failure after the app has returned.
+  await context.videoQueue.enqueue(async () => undefined);
   const ids = context.failedRecordingIds.getState();
   context.failedRecordingIds.setState([], true);
   return resumeRecordings(context, ids);

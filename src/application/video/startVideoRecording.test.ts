@@ -8,7 +8,7 @@ import {
   listFilePaths,
   relaunchApp,
 } from '@tests/support/testContext';
-import { createFix } from '@tests/support/watermarkFixtures';
+import { createFix, SHUTTER_TIME } from '@tests/support/watermarkFixtures';
 
 import { createCaptureContext } from '../capture/captureContext';
 import { retryFailedRecordings } from './exportRecording';
@@ -99,6 +99,28 @@ test('an export that never settles times out and can be retried', async () => {
   ]);
 
   expect(context.failedRecordingIds.getState()).toHaveLength(1);
+});
+
+test('a retry includes an export that fails after the retry was requested', async () => {
+  const { context, recording } = await recordForTwoSeconds();
+  jest
+    .spyOn(context.services.videoExporter, 'exportVideo')
+    .mockImplementationOnce(() => new Promise((_, reject) => setTimeout(reject, 500)));
+  void Promise.allSettled([recording.saved, recording.stop()]);
+  await jest.advanceTimersByTimeAsync(0);
+
+  await Promise.all([retryFailedRecordings(context), jest.advanceTimersByTimeAsync(500)]);
+
+  expect(await captureTable.select(context.database)).toMatchObject([{ kind: 'video' }]);
+  expect(context.failedRecordingIds.getState()).toEqual([]);
+});
+
+test('the file has the dated name that the library shows', async () => {
+  const { recording } = await recordForTwoSeconds({}, { time: SHUTTER_TIME });
+
+  const [{ localUri }] = await Promise.all([recording.saved, recording.stop()]);
+
+  expect(localUri).toMatch(/\/Jotlens_20270111_094105_[0-9a-f]{8}\.mp4$/);
 });
 
 test('two retries at once store the video once', async () => {
