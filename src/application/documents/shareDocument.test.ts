@@ -8,9 +8,10 @@ import {
   SCAN_ID,
 } from '@tests/support/testDocuments';
 
+import { deleteAllScans } from '../scans/deleteScans';
 import { addPage } from './addPage';
 import { renameDocument } from './editDocument';
-import { rotatePage, savePageText } from './editPages';
+import { removePage, rotatePage, savePageText } from './editPages';
 import { savePageToLibrary, shareDocumentPdf, sharePageImages } from './shareDocument';
 
 const REQUEST = { scanId: SCAN_ID, paperSize: 'letter' };
@@ -87,4 +88,33 @@ test.each([
   const page = await addTestPage(context);
   expect(await savePageToLibrary(context, page.id)).toBe(outcome);
   expect(context.services.photoLibrary.assets.size).toBe(assetCount);
+});
+
+test.each([
+  ['removing a page', removePage],
+  ['clearing the history', deleteAllScans],
+])('%s also removes the shared PDF', async (_action, remove) => {
+  const context = await createTestContext();
+  const page = await addTestPage(context);
+  await addTestPage(context);
+  await shareDocumentPdf(context, REQUEST);
+
+  await remove(context, page);
+
+  await expectOnlyPageFiles(context);
+});
+
+test('each page is written to the PDF before the next is read', async () => {
+  const context = await createTestContext();
+  for (let index = 0; index < 3; index++) await addTestPage(context);
+  const { fileStorage } = context.services;
+  const { readBytes } = fileStorage;
+  const calls = [];
+  fileStorage.readBytes = (path) => calls.push('read') && readBytes(path);
+  fileStorage.openWriter = async () => ({ write: async () => calls.push('write'), close() {} });
+  context.services.sharing.shareFiles = async () => undefined;
+
+  await shareDocumentPdf(context, REQUEST);
+
+  expect(calls.join(' ')).toMatch(/^(write )*(read( write)+ ?){3}$/);
 });

@@ -4,10 +4,13 @@ import { getCurrentImage, joinPageTexts, type ScanPage } from '@/domain/document
 import { layOutPdfPage, projectFrame, type PaperSize } from '@/domain/documents/pdfPageLayout';
 import { createTextLayer } from '@/domain/documents/textLayer';
 import { createAppError } from '@/domain/errors';
-import { createFileName } from '@/export/fileName';
+import { getScanDirectory } from '@/domain/scan';
+import { getLocalTime } from '@/domain/time';
+import { createFileName, createLibraryFileStem } from '@/export/fileName';
 import { createPdfWriter, type PdfPage } from '@/export/pdf/pdfWriter';
 
 import type { AppContext } from '../appContext';
+import { addFileWithName } from '../library/addToLibrary';
 import {
   exportEachItem,
   shareExport,
@@ -35,6 +38,11 @@ async function readTitle(context: AppContext, scanId: string): Promise<string> {
   return (await findScan(context.database, scanId))?.title ?? '';
 }
 
+/** Returns the paths that are removed when the document, or one of `pages`, is deleted. */
+function listSourcePaths(scanId: string, pages: ScanPage[]): string[] {
+  return [getScanDirectory(scanId), ...pages.map((page) => page.source.uri)];
+}
+
 async function createPdfPage(
   context: AppContext,
   pageId: string,
@@ -52,14 +60,15 @@ async function createPdfPage(
 }
 
 /** Waits for pages that are still being processed. One page at a time is in memory. */
-export function shareDocumentPdf(
+export async function shareDocumentPdf(
   context: AppContext,
   { scanId, paperSize }: { scanId: string; paperSize: PaperSize },
   options: ExportOptions = {},
 ): Promise<void> {
+  const pages = await listPages(context.database, scanId);
+  if (pages.length === 0) throw createAppError('missing_file', `Scan ${scanId} has no pages.`);
+
   async function writePdf(outputDirectory: string): Promise<ExportedFile[]> {
-    const pages = await listPages(context.database, scanId);
-    if (pages.length === 0) throw createAppError('missing_file', `Scan ${scanId} has no pages.`);
     options.onProgress?.(0, pages.length);
     // The title can come from the first page's text.
     await waitForProcessing(context, pages[0].id);
@@ -74,17 +83,19 @@ export function shareDocumentPdf(
     });
     return [{ path, mimeType: 'application/pdf' }];
   }
-  return shareExport(context, writePdf, options);
+  await shareExport(context, writePdf, { ...options, sourcePaths: listSourcePaths(scanId, pages) });
 }
 
 /** Shares one JPEG for each of `pageIds`, named by the title and the page number. */
-export function sharePageImages(
+export async function sharePageImages(
   context: AppContext,
   { scanId, pageIds }: { scanId: string; pageIds: string[] },
   options: ExportOptions = {},
 ): Promise<void> {
+  const pages = await listPages(context.database, scanId);
+  const allPageIds = pages.map((page) => page.id);
+
   async function copyImages(outputDirectory: string): Promise<ExportedFile[]> {
-    const allPageIds = (await listPages(context.database, scanId)).map((page) => page.id);
     const title = await readTitle(context, scanId);
     const files: ExportedFile[] = [];
     await exportEachItem(pageIds, options, async (pageId) => {
@@ -100,7 +111,9 @@ export function sharePageImages(
     });
     return files;
   }
-  return shareExport(context, copyImages, options);
+  const sharedPages = pages.filter((page) => pageIds.includes(page.id));
+  const sourcePaths = listSourcePaths(scanId, sharedPages);
+  await shareExport(context, copyImages, { ...options, sourcePaths });
 }
 
 /** Waits for recognition, so that no page's text is left out. */
@@ -114,12 +127,12 @@ export async function savePageToLibrary(
   context: AppContext,
   pageId: string,
 ): Promise<'saved' | 'no_access'> {
-  const { photoLibrary, fileStorage } = context.services;
+  const { photoLibrary } = context.services;
   const image = requireCurrentImage(await readProcessedPage(context, pageId));
   const isGranted =
     (await photoLibrary.permission.getStatus()) === 'granted' ||
     (await photoLibrary.permission.request()) === 'granted';
   if (!isGranted) return 'no_access';
-  await photoLibrary.addAsset(fileStorage.getUri(image.uri));
+  await addFileWithName(context, image.uri, `${createLibraryFileStem(getLocalTime())}.jpg`);
   return 'saved';
 }

@@ -18,13 +18,14 @@ export interface ExportOptions {
 /**
  * Runs `writeFiles` in a new temporary directory and opens the system share sheet for its result.
  * A failed or cancelled export is removed at once. On Android the receiving app reads the files
- * later, so a shared export stays until the next share or launch, or until a source is deleted.
+ * later, so a shared export stays until the next share or launch, or until one of
+ * `options.sourcePaths` is removed.
  * @throws `cancelled` when `options.signal` aborts.
  */
 export async function shareExport(
   context: AppContext,
   writeFiles: (outputDirectory: string) => Promise<ExportedFile[]>,
-  options: ExportOptions & { sourcePaths?: string[] } = {},
+  options: ExportOptions & { sourcePaths: string[] },
 ): Promise<void> {
   const { fileStorage, sharing, system } = context.services;
   await context.mediaStore.removeSharedFiles();
@@ -39,7 +40,7 @@ export async function shareExport(
     await sharing.shareFiles(
       files.map(({ path, mimeType }) => ({ uri: fileStorage.getUri(path), mimeType })),
     );
-    context.mediaStore.retainSharedFiles(outputDirectory, options.sourcePaths ?? []);
+    context.mediaStore.retainSharedFiles(outputDirectory, options.sourcePaths);
   } catch (error) {
     await Promise.allSettled([fileStorage.remove(outputDirectory)]);
     throw error;
