@@ -18,7 +18,9 @@ export function createMemoryFileStorage(
 ): MemoryFileStorage {
   const getPath = (uri: string) => decodeURI(uri.slice(uri.indexOf('#') + 1));
   const listPathsUnder = (path: string) =>
-    [...files.keys()].filter((key) => path === '' || key === path || key.startsWith(`${path}/`));
+    files.has(path)
+      ? [path]
+      : [...files.keys()].filter((key) => path === '' || key.startsWith(`${path}/`));
 
   function readFile(path: string): Uint8Array {
     const bytes = files.get(path);
