@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { getFreshLocation } from '@/application/location/locationTracker';
@@ -14,7 +15,14 @@ import { WatermarkOverlay } from './WatermarkOverlay';
 export function LiveWatermark(props: { isRunning: boolean; rotation: InterfaceRotation }) {
   const preset = usePreferences(getAppliedPreset);
   const time = useCurrentTime(props.isRunning && preset !== null);
-  const locationState = useStore(useAppContext().locationTracker.state);
+  const liveState = useStore(useAppContext().locationTracker.state);
+  const [locationState, setLocationState] = useState(liveState);
+  // A video keeps the location of its start, once that is resolved.
+  const isLocationFrozen =
+    !props.isRunning &&
+    getFreshLocation(locationState, time.epochMs) !== null &&
+    !locationState.geocoding?.isPending;
+  if (!isLocationFrozen && locationState !== liveState) setLocationState(liveState);
   const location =
     getFreshLocation(locationState, time.epochMs) ??
     (locationState.isWatching ? 'searching' : null);
