@@ -6,6 +6,7 @@ import { createSolidJpeg } from '@tests/support/testImages';
 import { SHUTTER_METADATA, SHUTTER_TIME } from '@tests/support/watermarkFixtures';
 
 import { createExifSegment, readOrientation, replaceJpegMetadata } from './exif';
+import { parseJpeg } from './jpeg';
 
 const jpeg = createSolidJpeg('gray', { width: 16, height: 16 });
 
@@ -19,6 +20,10 @@ test('EXIF holds the wall-clock time and its offset', async () => {
     DateTimeOriginal: '2027:01:11 09:41:05',
     OffsetTimeOriginal: '+01:00',
   });
+});
+
+test('EXIF states the size of the image', async () => {
+  expect(await readTags(null)).toMatchObject({ ExifImageWidth: 16, ExifImageHeight: 16 });
 });
 
 test('there are no GPS tags without coordinates', async () => {
@@ -62,7 +67,7 @@ test('a little-endian orientation is read', () => {
 });
 
 test('a damaged EXIF segment still yields a valid orientation', () => {
-  const segment = createExifSegment(SHUTTER_METADATA, 6);
+  const segment = createExifSegment(SHUTTER_METADATA, 6, parseJpeg(jpeg));
   fc.assert(
     fc.property(fc.nat(segment.length), fc.nat(40), fc.nat(255), (length, index, value) => {
       const damaged = segment.slice(0, length);

@@ -4,7 +4,9 @@ import type { Coordinates } from '@/domain/location';
 import type { PhotoMetadata } from '@/domain/photoMetadata';
 
 import { createDataView, hasAsciiAt } from './bytes';
-import { assembleJpeg, parseJpeg } from './jpeg';
+import { assembleJpeg, parseJpeg, type JpegParts } from './jpeg';
+
+type ExifImage = Pick<JpegParts, 'size' | 'colorProfileSegments'>;
 
 /** One TIFF field. `data` is its big-endian value. */
 interface Field {
@@ -17,7 +19,11 @@ interface Field {
 const TYPE = { byte: 1, ascii: 2, short: 3, long: 4, rational: 5, undefined: 7 };
 const TAG = {
   orientation: 0x0112,
+  xResolution: 0x011a,
+  yResolution: 0x011b,
+  resolutionUnit: 0x0128,
   dateTime: 0x0132,
+  chromaPositioning: 0x0213,
   exifDirectory: 0x8769,
   gpsDirectory: 0x8825,
   exifVersion: 0x9000,
@@ -26,7 +32,12 @@ const TAG = {
   offsetTime: 0x9010,
   offsetTimeOriginal: 0x9011,
   offsetTimeDigitized: 0x9012,
+  componentsConfiguration: 0x9101,
   subsecondTimeOriginal: 0x9291,
+  flashpixVersion: 0xa000,
+  colorSpace: 0xa001,
+  pixelWidth: 0xa002,
+  pixelHeight: 0xa003,
   gpsVersion: 0,
   gpsLatitudeReference: 1,
   gpsLatitude: 2,
@@ -37,6 +48,7 @@ const TAG = {
 const TIFF_OFFSET = 10;
 const TIFF_HEADER = [0x4d, 0x4d, 0, 42, 0, 0, 0, 8];
 const FIELD_BYTE_COUNT = 12;
+const COLOR_SPACE = { srgb: 1, fromProfile: 0xffff };
 
 function encodeUint16(value: number): number[] {
   return [(value >> 8) & 0xff, value & 0xff];
@@ -54,8 +66,12 @@ function createTextField(tag: number, text: string): Field {
   return { tag, type: TYPE.ascii, count: text.length + 1, data: encodeAscii(`${text}\0`) };
 }
 
-function createOffsetField(tag: number, offset: number): Field {
-  return { tag, type: TYPE.long, count: 1, data: encodeUint32(offset) };
+function createShortField(tag: number, value: number): Field {
+  return { tag, type: TYPE.short, count: 1, data: encodeUint16(value) };
+}
+
+function createLongField(tag: number, value: number): Field {
+  return { tag, type: TYPE.long, count: 1, data: encodeUint32(value) };
 }
 
 function createDegreesField(tag: number, degrees: number): Field {
@@ -81,7 +97,21 @@ function createGpsFields({ latitude, longitude }: Coordinates): Field[] {
   ];
 }
 
-function createTimeFields(metadata: PhotoMetadata): Field[] {
+/** The resolution and chroma fields are mandatory, and hold the standard's defaults. */
+function createRootFields(metadata: PhotoMetadata, orientation: number): Field[] {
+  const resolution = { type: TYPE.rational, count: 1, data: [72, 1].flatMap(encodeUint32) };
+  return [
+    createShortField(TAG.orientation, orientation),
+    { tag: TAG.xResolution, ...resolution },
+    { tag: TAG.yResolution, ...resolution },
+    createShortField(TAG.resolutionUnit, 2),
+    createTextField(TAG.dateTime, metadata.dateTime),
+    createShortField(TAG.chromaPositioning, 1),
+  ];
+}
+
+function createExifFields(metadata: PhotoMetadata, image: ExifImage): Field[] {
+  const hasProfile = image.colorProfileSegments.length > 0;
   return [
     { tag: TAG.exifVersion, type: TYPE.undefined, count: 4, data: encodeAscii('0232') },
     createTextField(TAG.dateTimeOriginal, metadata.dateTime),
@@ -89,7 +119,12 @@ function createTimeFields(metadata: PhotoMetadata): Field[] {
     createTextField(TAG.offsetTime, metadata.utcOffset),
     createTextField(TAG.offsetTimeOriginal, metadata.utcOffset),
     createTextField(TAG.offsetTimeDigitized, metadata.utcOffset),
+    { tag: TAG.componentsConfiguration, type: TYPE.undefined, count: 4, data: [1, 2, 3, 0] },
     createTextField(TAG.subsecondTimeOriginal, metadata.subsecondTime),
+    { tag: TAG.flashpixVersion, type: TYPE.undefined, count: 4, data: encodeAscii('0100') },
+    createShortField(TAG.colorSpace, hasProfile ? COLOR_SPACE.fromProfile : COLOR_SPACE.srgb),
+    createLongField(TAG.pixelWidth, image.size.width),
+    createLongField(TAG.pixelHeight, image.size.height),
   ];
 }
 
@@ -110,25 +145,28 @@ function encodeDirectory(fields: Field[], offset: number): number[] {
   return [...entries, ...encodeUint32(0), ...values];
 }
 
-export function createExifSegment(metadata: PhotoMetadata, orientation: number): Uint8Array {
-  const encodeRootDirectory = (timeOffset: number, gpsOffset: number) =>
+export function createExifSegment(
+  metadata: PhotoMetadata,
+  orientation: number,
+  image: ExifImage,
+): Uint8Array {
+  const encodeRootDirectory = (exifOffset: number, gpsOffset: number) =>
     encodeDirectory(
       [
-        { tag: TAG.orientation, type: TYPE.short, count: 1, data: encodeUint16(orientation) },
-        createTextField(TAG.dateTime, metadata.dateTime),
-        createOffsetField(TAG.exifDirectory, timeOffset),
-        ...(metadata.coordinates ? [createOffsetField(TAG.gpsDirectory, gpsOffset)] : []),
+        ...createRootFields(metadata, orientation),
+        createLongField(TAG.exifDirectory, exifOffset),
+        ...(metadata.coordinates ? [createLongField(TAG.gpsDirectory, gpsOffset)] : []),
       ],
       TIFF_HEADER.length,
     );
-  const timeOffset = TIFF_HEADER.length + encodeRootDirectory(0, 0).length;
-  const timeDirectory = encodeDirectory(createTimeFields(metadata), timeOffset);
-  const gpsOffset = timeOffset + timeDirectory.length;
+  const exifOffset = TIFF_HEADER.length + encodeRootDirectory(0, 0).length;
+  const exifDirectory = encodeDirectory(createExifFields(metadata, image), exifOffset);
+  const gpsOffset = exifOffset + exifDirectory.length;
   const payload = [
     ...encodeAscii('Exif\0\0'),
     ...TIFF_HEADER,
-    ...encodeRootDirectory(timeOffset, gpsOffset),
-    ...timeDirectory,
+    ...encodeRootDirectory(exifOffset, gpsOffset),
+    ...exifDirectory,
     ...(metadata.coordinates
       ? encodeDirectory(createGpsFields(metadata.coordinates), gpsOffset)
       : []),
@@ -172,6 +210,7 @@ export function replaceJpegMetadata(
   const exifSegment = createExifSegment(
     metadata,
     needsMirroring ? mirrorOrientation(orientation) : orientation,
+    parts,
   );
   return assembleJpeg([exifSegment, ...parts.colorProfileSegments], parts.imageSegments);
 }

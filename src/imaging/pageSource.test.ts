@@ -22,8 +22,8 @@ function getFailureCode(bytes) {
 
 test('a photo is made upright and loses its time and location, on the image worker', () => {
   const metadata = createPhotoMetadata(getLocalTime(), { latitude: 41.9, longitude: 12.5 });
-  const { imageSegments } = parseJpeg(createSolidJpeg('gray', SIZE));
-  const photo = assembleJpeg([createExifSegment(metadata, 6)], imageSegments);
+  const parts = parseJpeg(createSolidJpeg('gray', SIZE));
+  const photo = assembleJpeg([createExifSegment(metadata, 6, parts)], parts.imageSegments);
   const { bytes, ...size } = isolateWorklet(encodePageSource)(imagingContext, photo);
   expect(size).toEqual({ width: 48, height: 64 });
   expect([...bytes]).toEqual([...assembleJpeg([], parseJpeg(bytes).imageSegments)]);

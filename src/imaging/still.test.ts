@@ -33,7 +33,7 @@ function createMarkedJpeg(size, corner, orientation = 1) {
     const [x, y] = [corner[0] * (size.width - 48), corner[1] * (size.height - 48)];
     canvas.drawRect({ x, y, width: 48, height: 48 }, paint);
   });
-  const exifSegment = createExifSegment(SHUTTER_METADATA, orientation);
+  const exifSegment = createExifSegment(SHUTTER_METADATA, orientation, parseJpeg(jpeg));
   return assembleJpeg([exifSegment], parseJpeg(jpeg).imageSegments);
 }
 

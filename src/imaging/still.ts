@@ -145,7 +145,10 @@ export function finishStill(
   });
   return runWithDisposal((track) => {
     const { imageSegments } = parseJpeg(encodeJpeg(track(image), STILL_QUALITY));
-    const exifSegment = createExifSegment(options.metadata, 1);
+    const exifSegment = createExifSegment(options.metadata, 1, {
+      size: content.size,
+      colorProfileSegments: content.colorProfile,
+    });
     return {
       ...describeStill(context, image, content.colorProfile),
       bytes: assembleJpeg([exifSegment, ...content.colorProfile], imageSegments),

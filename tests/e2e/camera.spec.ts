@@ -1,4 +1,4 @@
-import { expect, openApp, pressButton, test } from '../support/browser';
+import { dragFingers, expect, openApp, pressButton, test } from '../support/browser';
 
 test('holding the shutter takes a burst, and releasing it opens Review', async ({ page }) => {
   await openApp(page, '/');
@@ -29,4 +29,13 @@ test('a lens button changes the zoom', async ({ page }) => {
   await openApp(page, '/');
   await page.getByRole('radio', { name: 'Zoom 3×' }).click();
   await expect(page.getByRole('radio', { name: 'Zoom 3×' })).toHaveText('3×');
+});
+
+test('a pinch zooms in', async ({ page }) => {
+  await openApp(page, '/');
+  await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+
+  await dragFingers(page, [150, 90], [240, 300]);
+
+  await expect(page.getByText(/^(1\.[1-9]|2(\.\d)?)×$/)).toBeVisible();
 });

@@ -1,21 +1,4 @@
-import { expect, openApp, pressButton, test } from '../support/browser';
-
-/** Moves one finger along each `[startX, endX]` path at the same time. */
-async function dragFingers(page, ...paths) {
-  const session = await page.context().newCDPSession(page);
-  const stepCount = 10;
-  for (let step = 0; step <= stepCount; step++) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: paths.map(([startX, endX], id) => ({
-        id,
-        x: startX + ((endX - startX) * step) / stepCount,
-        y: 400,
-      })),
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
+import { dragFingers, expect, openApp, pressButton, test } from '../support/browser';
 
 const swipeLeft = (page) => dragFingers(page, [340, 40]);
 

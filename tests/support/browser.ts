@@ -63,6 +63,23 @@ export async function waitForSharedFiles(page) {
   }));
 }
 
+/** Moves one finger along each `[startX, endX]` path at the same time. */
+export async function dragFingers(page, ...paths) {
+  const session = await page.context().newCDPSession(page);
+  const stepCount = 10;
+  for (let step = 0; step <= stepCount; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: paths.map(([startX, endX], id) => ({
+        id,
+        x: startX + ((endX - startX) * step) / stepCount,
+        y: 400,
+      })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 const devToolsSessions = new WeakMap();
 
 /** Gives the page the status bar and home indicator areas of a phone of that width. */

@@ -1,3 +1,4 @@
+import { rejectAfterTimeout } from '@/domain/async';
 import type { Capture } from '@/domain/capture';
 import { formatTime, getCreationTime } from '@/domain/time';
 import { createLibraryFileStem } from '@/export/fileName';
@@ -8,8 +9,12 @@ import { convertToPreferredFormat } from '../sharing/convertPhoto';
 
 export type LibraryAssetIds = Pick<Capture, 'libraryAssetId' | 'libraryClipAssetId'>;
 
+/** Long enough to copy a video of several gigabytes. */
+export const LIBRARY_TIMEOUT_MS = 180_000;
+
 function addFile({ services }: AppContext, path: string): Promise<string> {
-  return services.photoLibrary.addAsset(services.fileStorage.getUri(path));
+  const addition = services.photoLibrary.addAsset(services.fileStorage.getUri(path));
+  return rejectAfterTimeout(addition, LIBRARY_TIMEOUT_MS);
 }
 
 /** The library names an asset after its file, so this adds a copy that is named `fileName`. */
@@ -60,7 +65,7 @@ function addPairedClip(context: AppContext, capture: Capture, clipPath: string) 
   return addFileWithName(context, clipPath, `${createFileStem(capture)}.mp4`).catch(() => null);
 }
 
-/** Adds the capture in the form that the library expects. A rejection means nothing was added. */
+/** Adds the capture in the form that the library expects. Only after a `timeout` rejection can it have been added. */
 export async function addToLibrary(
   context: AppContext,
   capture: Capture,

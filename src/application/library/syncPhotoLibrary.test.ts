@@ -9,6 +9,7 @@ import {
 } from '@tests/support/testContext';
 import { createSolidJpeg } from '@tests/support/testImages';
 
+import { LIBRARY_TIMEOUT_MS } from './addToLibrary';
 import { requestLibraryAccess, syncPhotoLibrary } from './syncPhotoLibrary';
 
 const bytes = createSolidJpeg('gray', { width: 24, height: 32 });
@@ -104,4 +105,17 @@ test('a copy that a process end interrupted is not repeated', async () => {
 
   expect(countAssets(context)).toBe(1);
   expect(await captureTable.select(database)).toMatchObject([{ libraryStatus: 'unconfirmed' }]);
+});
+
+test('a copy that never settles frees the queue and is not repeated', async () => {
+  const context = await createTestContext({ library: 'granted' });
+  context.services.photoLibrary.addAsset = () => new Promise(() => undefined);
+  jest.useFakeTimers();
+
+  await Promise.all([keepPhotos(context, 1), jest.advanceTimersByTimeAsync(LIBRARY_TIMEOUT_MS)]);
+  jest.useRealTimers();
+
+  expect(await captureTable.select(context.database)).toMatchObject([
+    { libraryStatus: 'unconfirmed' },
+  ]);
 });

@@ -5,6 +5,7 @@ import {
   resetInterruptedLibraryStatuses,
 } from '@/data/captureRepository';
 import type { Capture } from '@/domain/capture';
+import { getErrorCode } from '@/domain/errors';
 
 import type { AppContext, LibraryProblem } from '../appContext';
 import { addToLibrary } from './addToLibrary';
@@ -24,7 +25,9 @@ async function copyCapture(context: AppContext, id: string): Promise<void> {
 
   await updateCapture({ libraryStatus: 'copying' }, []);
   const assetIds = await addToLibrary(context, capture).catch(async (error) => {
-    await updateCapture({ libraryStatus: 'queued' });
+    await updateCapture({
+      libraryStatus: getErrorCode(error) === 'timeout' ? 'unconfirmed' : 'queued',
+    });
     throw error;
   });
   await updateCapture({ ...assetIds, libraryStatus: 'copied' });

@@ -34,8 +34,11 @@ const renderText = (text) =>
 test('a photo is made upright and keeps only its colour profile', () => {
   const metadata = createPhotoMetadata({ epochMs: 0, utcOffsetMinutes: 0 }, null);
   const profile = Uint8Array.from(Buffer.from('\xff\xe2\x00\x12ICC_PROFILE\0\x01\x01P3', 'latin1'));
-  const { imageSegments } = parseJpeg(createSolidJpeg('red', { width: 80, height: 60 }));
-  const source = assembleJpeg([createExifSegment(metadata, 6), profile], imageSegments);
+  const parts = parseJpeg(createSolidJpeg('red', { width: 80, height: 60 }));
+  const source = assembleJpeg(
+    [createExifSegment(metadata, 6, parts), profile],
+    parts.imageSegments,
+  );
   expect(parseJpeg(renderPhoto(source).bytes)).toMatchObject({
     size: { width: 60, height: 80 },
     exifSegment: null,
