@@ -10,7 +10,7 @@ interface Notice {
 
 /** Dependencies of Expo and React Native that run only at build time. */
 const BUILD_TOOL_PATTERN =
-  /^(@babel\/(?!runtime)|@types\/|@testing-library\/|@radix-ui\/|@expo\/(?!vector-icons|metro-runtime|ui)|@react-native\/(codegen|community-cli|gradle|dev)|babel-|metro|jest-|hermes-|expo-modules-autolinking|expo-dev-|react-devtools|canvaskit|yargs|commander|vaul)/;
+  /^(@babel\/(?!runtime)|@types\/|@jest\/|@sinclair\/|@testing-library\/|@radix-ui\/|@expo\/(?!vector-icons|metro-runtime|ui)|@react-native\/(codegen|community-cli|gradle|dev)|babel-|metro|jest-|hermes-|expo-modules-autolinking|expo-dev-|react-devtools|canvaskit|yargs|commander|vaul)/;
 
 const readText = (filePath: string) => readFileSync(filePath, 'utf8');
 const APACHE_TEXT = readText('assets/models/LICENSE');

@@ -1,6 +1,14 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { BUTTON_HEIGHT, fixedColors, radius, spacing, TOUCH_TARGET, useColors } from '@/theme';
+import {
+  BUTTON_HEIGHT,
+  fixedColors,
+  radius,
+  spacing,
+  TOUCH_TARGET,
+  useColors,
+  useIsDark,
+} from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text, useColor } from './Text';
@@ -27,7 +35,12 @@ export function Button(props: ButtonProps) {
   const spinnerColor = useColor(labelColor);
   const surfaces = {
     primary: { backgroundColor: fixedColors.filledButton },
-    secondary: { backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1 },
+    // In the dark theme, a border alone would not set it off from a sheet.
+    secondary: {
+      backgroundColor: useIsDark() ? colors.border : colors.card,
+      borderColor: colors.border,
+      borderWidth: 1,
+    },
     plain: { paddingHorizontal: spacing.md },
   };
   return (

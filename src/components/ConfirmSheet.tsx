@@ -1,4 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
 
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -18,9 +21,18 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
     <Sheet {...sheet}>
       {children}
       <ButtonRow>
-        <Button label={cancelLabel} variant="secondary" onPress={sheet.onClose} />
-        <Button label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
+        <Button
+          label={cancelLabel}
+          variant="secondary"
+          onPress={sheet.onClose}
+          style={styles.button}
+        />
+        <Button label={confirmLabel} isBusy={isBusy} onPress={onConfirm} style={styles.button} />
       </ButtonRow>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: spacing.xs },
+});

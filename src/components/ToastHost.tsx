@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   toast: {
     alignItems: 'center',
     backgroundColor: darkColors.card,
-    borderColor: darkColors.border,
+    borderColor: darkColors.track,
     borderRadius: radius.card,
     borderWidth: 1,
     boxShadow: shadows.floating,

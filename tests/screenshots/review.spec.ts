@@ -33,3 +33,36 @@ test('Review with nothing pending', async ({ page }) => {
   await expect(page.getByText('Nothing to review')).toBeVisible();
   await captureScreen(page, 'review-empty');
 });
+
+test('Review of a motion photo and of a video', async ({ page }) => {
+  await openApp(page, '/', { scene: 'dandelion' });
+  await page.getByRole('switch', { name: 'Motion photo' }).click();
+  await pressButton(page, 'Take photo');
+  await expect(page.getByRole('button', { name: 'Play motion' })).toBeVisible();
+  await captureScreen(page, 'review-motion');
+  await pressButton(page, 'Keep');
+
+  await page.getByRole('tab', { name: 'Video' }).click();
+  await pressButton(page, 'Start recording');
+  await expect(page.getByRole('timer', { name: /^Recording, 0:0[1-9]/ })).toBeVisible();
+  await pressButton(page, 'Stop recording');
+  await expect(page.getByRole('button', { name: 'Play video' })).toBeVisible();
+  await captureScreen(page, 'review-video');
+});
+
+test('captures that could not be finished or copied', async ({ page }) => {
+  await openApp(page, '/', { video: 'error', library: 'denied' });
+  await pressButton(page, 'Take photo');
+  await pressButton(page, 'Keep');
+  await page.getByRole('tab', { name: 'Video' }).click();
+  await pressButton(page, 'Start recording');
+  await expect(page.getByRole('timer', { name: /^Recording, 0:0[1-9]/ })).toBeVisible();
+  await pressButton(page, 'Stop recording');
+  await pressButton(page, 'Gallery');
+  await expect(page.getByText('1 video not finished')).toBeVisible();
+  await expect(page.getByRole('status')).toHaveCount(0);
+  await captureScreen(page, 'gallery-unfinished-video');
+
+  await pressButton(page, 'Fix');
+  await captureScreen(page, 'gallery-unfinished-video-options');
+});

@@ -48,8 +48,24 @@ test('Watermark Setup', async ({ page }) => {
   await captureScreen(page, 'watermark-look');
 
   await page.getByRole('textbox', { name: 'Name' }).fill('');
+  await page.getByText('Give the preset a name.').scrollIntoViewIfNeeded();
   await captureScreen(page, 'watermark-name-missing');
 
   await pressButton(page, 'New');
   await captureScreen(page, 'watermark-discard-changes');
+});
+
+test('the note and the place in the viewfinder', async ({ page }) => {
+  await openApp(page, '/', { seed: 'pending' });
+  await page.getByRole('switch', { name: 'Watermark' }).click({ delay: 900 });
+  await page.getByRole('switch', { name: 'Place' }).click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Site A · roof');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Edit note/);
+  await page.getByRole('textbox', { name: 'Note' }).fill('Site A · north facade');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'camera-check-in');
+
+  await pressButton(page, /^Edit note/);
+  await captureScreen(page, 'camera-note');
 });

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { StoredImage } from '@/components/StoredImage';
@@ -23,7 +23,7 @@ function PageBadge({ page, pageNumber }: { page: ScanPage; pageNumber: number })
   const hasFailed = page.status === 'render_failed' || page.status === 'recognition_failed';
   return (
     <View style={styles.badge}>
-      {isPageBusy(page) && <ActivityIndicator size="small" color={fixedColors.white} aria-hidden />}
+      {isPageBusy(page) && <Icon name="hourglass" size={12} color="white" />}
       {hasFailed && <Icon name="warning" size={13} color="lock" />}
       <Text variant="caption" color="white" isTabular isCompact>
         {pageNumber}

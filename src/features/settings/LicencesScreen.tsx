@@ -17,7 +17,7 @@ export function LicencesScreen() {
   const [openNotice, setOpenNotice] = useState<Notice | null>(null);
   return (
     <Screen>
-      <NavigationBar title="Open-source licences" />
+      <NavigationBar title="Licences" />
       <FlashList
         data={licences.notices}
         keyExtractor={(notice) => notice.name}
