@@ -145,6 +145,16 @@ function encodeDirectory(fields: Field[], offset: number): number[] {
   return [...entries, ...encodeUint32(0), ...values];
 }
 
+function encodeSegment(directories: number[]): Uint8Array {
+  const payload = [...encodeAscii('Exif\0\0'), ...TIFF_HEADER, ...directories];
+  return Uint8Array.from([0xff, 0xe1, ...encodeUint16(payload.length + 2), ...payload]);
+}
+
+export function createOrientationSegment(orientation: number): Uint8Array {
+  const field = createShortField(TAG.orientation, orientation);
+  return encodeSegment(encodeDirectory([field], TIFF_HEADER.length));
+}
+
 export function createExifSegment(
   metadata: PhotoMetadata,
   orientation: number,
@@ -162,16 +172,13 @@ export function createExifSegment(
   const exifOffset = TIFF_HEADER.length + encodeRootDirectory(0, 0).length;
   const exifDirectory = encodeDirectory(createExifFields(metadata, image), exifOffset);
   const gpsOffset = exifOffset + exifDirectory.length;
-  const payload = [
-    ...encodeAscii('Exif\0\0'),
-    ...TIFF_HEADER,
+  return encodeSegment([
     ...encodeRootDirectory(exifOffset, gpsOffset),
     ...exifDirectory,
     ...(metadata.coordinates
       ? encodeDirectory(createGpsFields(metadata.coordinates), gpsOffset)
       : []),
-  ];
-  return Uint8Array.from([0xff, 0xe1, ...encodeUint16(payload.length + 2), ...payload]);
+  ]);
 }
 
 /** Returns the EXIF orientation, 1 to 8. A missing or malformed value means 1, upright. */

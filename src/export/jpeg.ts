@@ -40,9 +40,18 @@ function findMarker(bytes: Uint8Array, offset: number): number {
   return -1;
 }
 
+function isExifSegment(segment: Uint8Array): boolean {
+  return segment[1] === APP1 && hasAsciiAt(segment, 4, 'Exif\0');
+}
+
+/** Returns the end of the segment at `offset`, or of its header if it is a scan. */
+function getHeaderEnd(bytes: Uint8Array, offset: number): number {
+  return offset + 2 + Math.max(2, (bytes[offset + 2] << 8) | bytes[offset + 3]);
+}
+
 function addSegment(parts: JpegParts, segment: Uint8Array): void {
   const marker = segment[1];
-  if (marker === APP1 && hasAsciiAt(segment, 4, 'Exif\0')) {
+  if (isExifSegment(segment)) {
     parts.exifSegment = parts.exifSegment ?? segment;
   } else if (marker === APP2 && hasAsciiAt(segment, 4, 'ICC_PROFILE\0')) {
     parts.colorProfileSegments.push(segment);
@@ -70,7 +79,7 @@ export function parseJpeg(bytes: Uint8Array): JpegParts {
   };
   let offset = isJpeg(bytes) ? findMarker(bytes, 2) : -1;
   while (offset !== -1 && bytes[offset + 1] !== END_OF_IMAGE) {
-    const headerEnd = offset + 2 + Math.max(2, (bytes[offset + 2] << 8) | bytes[offset + 3]);
+    const headerEnd = getHeaderEnd(bytes, offset);
     const nextOffset = findMarker(bytes, headerEnd);
     const isScan = bytes[offset + 1] === START_OF_SCAN;
     addSegment(parts, bytes.subarray(offset, isScan ? nextOffset : headerEnd));
@@ -92,4 +101,18 @@ export function assembleJpeg(
     ...imageSegments,
     Uint8Array.of(0xff, END_OF_IMAGE),
   ]);
+}
+
+/** Returns a copy whose only EXIF segment is `exifSegment`. Scans are copied without parsing. */
+export function replaceExifSegment(bytes: Uint8Array, exifSegment: Uint8Array): Uint8Array {
+  const parts = [bytes.subarray(0, 2), exifSegment];
+  let offset = 2;
+  while (bytes[offset] === 0xff && bytes[offset + 1] !== START_OF_SCAN) {
+    // A marker can be preceded by 0xFF fill bytes.
+    const end = bytes[offset + 1] === 0xff ? offset + 1 : getHeaderEnd(bytes, offset);
+    const segment = bytes.subarray(offset, end);
+    if (!isExifSegment(segment)) parts.push(segment);
+    offset = end;
+  }
+  return concatenateBytes([...parts, bytes.subarray(offset)]);
 }

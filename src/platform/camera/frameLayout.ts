@@ -5,7 +5,7 @@ import type { Frame } from 'react-native-vision-camera';
 import type { Size } from '@/domain/geometry';
 
 /** Returns the clockwise degrees that turn `frame` to portrait. Mirroring applies after them. */
-export function getFrameRotation(frame: Frame): number {
+export function getFrameRotation(frame: Pick<Frame, 'orientation'>): number {
   return { up: 0, left: 90, down: 180, right: 270 }[frame.orientation];
 }
 

@@ -2,7 +2,10 @@ import { Platform } from 'react-native';
 import type { CameraPhotoOutput } from 'react-native-vision-camera';
 
 import type { JpegStill } from '@/domain/still';
+import { setJpegRotation } from '@/imaging/setJpegRotation';
 import type { FlashMode } from '@/services/Camera';
+
+import { getFrameRotation } from './frameLayout';
 
 export interface PhotoOptions {
   flash: FlashMode;
@@ -15,12 +18,15 @@ export async function captureJpeg(
 ): Promise<JpegStill> {
   const photo = await output.capturePhoto({ flashMode: flash, enableShutterSound: playsSound }, {});
   try {
+    // Both branches copy `bytes`, which can be a view of the image that `dispose` closes.
+    const bytes = new Uint8Array(await photo.getFileDataAsync());
+    // iOS writes the rotation and the mirroring into the EXIF orientation.
+    if (Platform.OS === 'ios') return { type: 'jpeg', bytes: bytes.slice(), needsMirroring: false };
     return {
       type: 'jpeg',
-      // Android's buffer is a view of the image that `dispose` closes.
-      bytes: new Uint8Array(await photo.getFileDataAsync()).slice(),
-      // iOS writes the mirroring into the EXIF orientation, and Android only the rotation.
-      needsMirroring: Platform.OS === 'android' && photo.isMirrored,
+      // On devices with CameraX's ImageCaptureRotationOptionQuirk, EXIF lacks the rotation.
+      bytes: setJpegRotation(bytes, getFrameRotation(photo)),
+      needsMirroring: photo.isMirrored,
     };
   } finally {
     photo.dispose();
