@@ -1,7 +1,3 @@
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import { Lora_400Regular_Italic } from '@expo-google-fonts/lora/400Regular_Italic';
 import { Asset } from 'expo-asset';
 import { openDatabaseAsync } from 'expo-sqlite';
 
@@ -14,14 +10,9 @@ import { createInlineImageWorker } from '@dev/fakes/inlineImageWorker';
 import { createMemoryFileStorage } from '@dev/fakes/memoryFileStorage';
 import type { Scenario } from '@dev/fakes/scenario';
 
-const sceneAssets = require.context('../scenes', false, /\.jpg$/);
+import { BUNDLED_FONTS, FALLBACK_FONTS } from './fontAssets';
 
-const FONT_ASSETS = [
-  ['Inter', Inter_500Medium],
-  ['Inter', Inter_600SemiBold],
-  ['Inter', Inter_800ExtraBold],
-  ['Lora', Lora_400Regular_Italic],
-] as const;
+const sceneAssets = require.context('../scenes', false, /\.jpg$/);
 
 const objectUrls = new WeakMap<Uint8Array, string>();
 
@@ -42,10 +33,14 @@ export async function createBrowserServices(scenario: Scenario): Promise<FakeSer
   const [database, fonts] = await Promise.all([
     openDatabaseAsync(':memory:'),
     Promise.all(
-      FONT_ASSETS.map(async ([family, asset]) => ({ family, bytes: await loadAssetBytes(asset) })),
+      [...BUNDLED_FONTS, ...FALLBACK_FONTS].map(async ([family, asset]) => ({
+        family,
+        bytes: await loadAssetBytes(asset),
+      })),
     ),
   ]);
-  const inlineWorker = createInlineImageWorker(createCpuImagingContext(fonts));
+  const fallbackFamilies = FALLBACK_FONTS.map(([family]) => family);
+  const inlineWorker = createInlineImageWorker(createCpuImagingContext(fonts, fallbackFamilies));
   const imageWorker: ImageWorker = {
     ...inlineWorker,
     // Jobs block the page, so it gets the chance to paint before each one.

@@ -18,6 +18,9 @@ const FALLBACK_FONTS = [
   ['Noto Sans Arabic', 'noto-sans-arabic/500Medium/NotoSansArabic_500Medium.ttf'],
   ['Noto Sans Hebrew', 'noto-sans-hebrew/500Medium/NotoSansHebrew_500Medium.ttf'],
   ['Noto Sans SC', 'noto-sans-sc/500Medium/NotoSansSC_500Medium.ttf'],
+  ['Noto Sans KR', 'noto-sans-kr/500Medium/NotoSansKR_500Medium.ttf'],
+  ['Noto Sans Devanagari', 'noto-sans-devanagari/500Medium/NotoSansDevanagari_500Medium.ttf'],
+  ['Noto Sans Thai', 'noto-sans-thai/500Medium/NotoSansThai_500Medium.ttf'],
   ['Noto Emoji', 'noto-emoji/500Medium/NotoEmoji_500Medium.ttf'],
 ];
 

@@ -76,7 +76,12 @@ test('every combination of options stays inside the margins', () => {
 });
 
 test('mixed scripts and emoji all resolve to glyphs', () => {
-  const paragraph = createParagraph(imagingContext.fonts, '工地 موقع ₪ 👷', { fontSize: 12 }, 300);
+  const paragraph = createParagraph(
+    imagingContext.fonts,
+    '工地 موقع ₪ 👷 현장 स्थल งาน',
+    { fontSize: 12 },
+    300,
+  );
 
   expect(paragraph.ref.unresolvedCodepoints()).toEqual([]);
 });
