@@ -3,11 +3,7 @@ import { Skia, type SkCanvas } from '@shopify/react-native-skia';
 import type { Quad, Size } from '@/domain/geometry';
 import type { FontSet } from '@/domain/imagingContext';
 import type { LumaImage } from '@/domain/still';
-import {
-  createHomography,
-  invertHomography,
-  projectPoint,
-} from '@/imaging/pageRendering/perspective';
+import { createHomography, invertHomography, projectPoint } from '@/imaging/perspective';
 import { createParagraph } from '@/imaging/text';
 import type { RecognizedLine } from '@/services/TextRecognizer';
 

@@ -13,6 +13,9 @@ export type Rect = Point & Size;
 /** Corners clockwise from the top left, normalized to 0–1 of the upright image. */
 export type Quad = [Point, Point, Point, Point];
 
+/** In normalized coordinates. */
+export const IMAGE_CENTER: Point = { x: 0.5, y: 0.5 };
+
 export function clamp(value: number, minimum: number, maximum: number): number {
   'worklet';
   return Math.min(maximum, Math.max(minimum, value));
@@ -40,4 +43,19 @@ export function fitRect(content: Size, container: Size): Rect {
   const width = content.width * scale;
   const height = content.height * scale;
   return { x: (container.width - width) / 2, y: (container.height - height) / 2, width, height };
+}
+
+export function getDistance(first: Point, second: Point): number {
+  'worklet';
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+export function scaleRect(rect: Rect, scaleX: number, scaleY: number): Rect {
+  'worklet';
+  return {
+    x: rect.x * scaleX,
+    y: rect.y * scaleY,
+    width: rect.width * scaleX,
+    height: rect.height * scaleY,
+  };
 }

@@ -1,7 +1,7 @@
 import { clamp, type Quad, type Rect } from '@/domain/geometry';
 import type { LumaImage } from '@/domain/still';
 
-import { createHomography, projectPoint } from './pageRendering/perspective';
+import { createHomography, projectPoint } from './perspective';
 
 /**
  * A page's print on a square grid, in thousandths of the local brightness. It does not depend on

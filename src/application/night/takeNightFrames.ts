@@ -1,6 +1,6 @@
 import { rejectAfterTimeout, waitForMs } from '@/domain/async';
 import { createAppError } from '@/domain/errors';
-import type { Point } from '@/domain/geometry';
+import { IMAGE_CENTER, type Point } from '@/domain/geometry';
 import {
   exceedsShakeThreshold,
   getHoldingProgress,
@@ -40,7 +40,6 @@ export interface NightBurst {
 type NightServices = Pick<Services, 'imageWorker' | 'motionSensor'>;
 
 const LOCK_TIMEOUT_MS = 1500;
-const CENTER = { x: 0.5, y: 0.5 };
 
 /** A lock that fails or hangs does not prevent the photo: the merge rejects what differs. */
 async function waitForLockChange(change: Promise<void>): Promise<void> {
@@ -85,7 +84,7 @@ export async function takeNightFrames(
   services: NightServices,
   request: HoldRequest,
 ): Promise<NightBurst> {
-  const { session, skipsLock, focusPoint = CENTER } = request;
+  const { session, skipsLock, focusPoint = IMAGE_CENTER } = request;
   request.onProgress?.(getHoldingProgress(0));
   if (!skipsLock) await waitForLockChange(session.lockExposureAndFocus(focusPoint));
 

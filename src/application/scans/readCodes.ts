@@ -1,6 +1,7 @@
 import { rejectAfterTimeout } from '@/domain/async';
 import type { CodeFormat } from '@/domain/codeFormat';
 import { decodeBytes } from '@/domain/codes/charsets';
+import { getDistance, IMAGE_CENTER } from '@/domain/geometry';
 import { requireSupportedSize } from '@/imaging/pageSource';
 import type { DetectedCode } from '@/services/CodeDetector';
 
@@ -20,7 +21,7 @@ function readPayload({ text, bytes }: DetectedCode): string {
 }
 
 function getDistanceFromCenter({ center }: DetectedCode): number {
-  return Math.hypot(center.x - 0.5, center.y - 0.5);
+  return getDistance(center, IMAGE_CENTER);
 }
 
 /** Returns the codes that have a payload, with the one nearest the centre first. */

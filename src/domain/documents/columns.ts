@@ -1,4 +1,4 @@
-import { getLineHeight, getQuantile, type TextBox } from './textBoxes';
+import { getLineHeight, getLowerQuantile, type TextBox } from './textBoxes';
 
 /** Consecutive rows whose text runs in columns on both sides of one gutter. */
 export interface ColumnRegion {
@@ -20,7 +20,7 @@ const MAX_GUTTER_RATIO = 0.5;
 
 function getWidthQuantile(boxes: TextBox[], fraction: number): number {
   const widths = boxes.map((box) => box.right - box.left);
-  return getQuantile(widths, fraction);
+  return getLowerQuantile(widths, fraction);
 }
 
 function isRunningText(boxes: TextBox[]): boolean {

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { isConvexQuad } from '@/imaging/pageRendering/perspective';
 import { isolateWorklet } from '@tests/support/isolateWorklet';
 
+import { isConvexQuad } from '../quad';
 import { getCornerClearance, MIN_CORNER_CLEARANCE, moveCorner } from './moveCorner';
 import { WHOLE_IMAGE_QUAD } from './page';
 

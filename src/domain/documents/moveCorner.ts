@@ -1,6 +1,6 @@
 'worklet';
 
-import { clamp, type Point, type Quad } from '../geometry';
+import { clamp, getDistance, type Point, type Quad } from '../geometry';
 
 /** How near, as a share of the image, a corner may come to a line through two others. */
 export const MIN_CORNER_CLEARANCE = 0.03;
@@ -15,9 +15,9 @@ export function getCornerClearance(quad: Quad): number {
     const doubleArea =
       (next.x - corner.x) * (previous.y - corner.y) - (next.y - corner.y) * (previous.x - corner.x);
     const longestSide = Math.max(
-      Math.hypot(next.x - corner.x, next.y - corner.y),
-      Math.hypot(previous.x - corner.x, previous.y - corner.y),
-      Math.hypot(next.x - previous.x, next.y - previous.y),
+      getDistance(next, corner),
+      getDistance(previous, corner),
+      getDistance(next, previous),
     );
     return doubleArea / longestSide;
   });

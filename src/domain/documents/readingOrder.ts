@@ -5,7 +5,7 @@ import { findColumnRegion } from './columns';
 import {
   createDeskewedBoxes,
   getLineHeight,
-  getQuantile,
+  getLowerQuantile,
   groupRows,
   type TextBox,
   type TextSpan,
@@ -49,7 +49,7 @@ function isWrapped(previousRow: TextBox[], row: TextBox[], blockWidth: number): 
 function createTextRows(rows: TextBox[][]): TextRow[] {
   const distances = rows.slice(1).map((row, index) => row[0].centerY - rows[index][0].centerY);
   const linePitch = Math.min(
-    getQuantile(distances, 0.25),
+    getLowerQuantile(distances, 0.25),
     MAX_LINE_PITCH * getLineHeight(rows.flat()),
   );
   const blockWidth = Math.max(...rows.flat().map((box) => box.right - box.left));

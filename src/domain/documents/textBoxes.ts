@@ -23,15 +23,15 @@ const SKEW_SLOPES = Array.from({ length: 31 }, (_, index) =>
 const ALIGNMENT_TOLERANCE = 0.4;
 const ROW_TOLERANCE = 0.55;
 
-/** Returns 0 for no values. */
-export function getQuantile(values: number[], fraction: number): number {
+/** Rounds the rank down, so the median of two values is the lower one. Returns 0 for no values. */
+export function getLowerQuantile(values: number[], fraction: number): number {
   const sorted = [...values].sort((first, second) => first - second);
   return sorted[Math.floor((sorted.length - 1) * fraction)] ?? 0;
 }
 
 export function getLineHeight(boxes: TextBox[]): number {
   const heights = boxes.map((box) => box.height);
-  return Math.max(1, getQuantile(heights, 0.5));
+  return Math.max(1, getLowerQuantile(heights, 0.5));
 }
 
 function createBox(span: TextSpan, pageSize: Size, slope: number): TextBox {

@@ -2,6 +2,8 @@
 
 import type { Point } from '@/domain/geometry';
 
+import { getMedian } from '../statistics';
+
 /** The flow measured at `position`, which is normalized to −0.5…0.5 of the image. */
 export interface FlowSample {
   position: Point;
@@ -21,10 +23,6 @@ const OUTLIER_SCALES = [8, 4, 2, 1, 0.5, 0.3, 0.3];
 
 /** Pulls each parameter towards its last value, so that one without evidence stays put. */
 const DAMPING = 1e-4;
-
-export function getMedian(values: number[]): number {
-  return Float32Array.from(values).sort()[values.length >> 1] ?? 0;
-}
 
 export function getCameraFlow(motion: CameraMotion, { x, y }: Point): Point {
   const perspective = motion[6] * x + motion[7] * y;

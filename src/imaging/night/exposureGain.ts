@@ -2,7 +2,8 @@
 
 import { clamp, type Size } from '@/domain/geometry';
 
-import { getMedian, type FlowSample } from './cameraMotion';
+import { getMedian } from '../statistics';
+import type { FlowSample } from './cameraMotion';
 
 /** RGBA images of `size`, in which one pixel covers `flowScale` pixels of flow. */
 export interface ExposureImages {

@@ -1,6 +1,6 @@
 'worklet';
 
-import { getMedian } from './cameraMotion';
+import { getMedian } from '../statistics';
 
 /** The profile has one pixel per brightness bin, spaced evenly in the square root of brightness. */
 export const BIN_COUNT = 12;

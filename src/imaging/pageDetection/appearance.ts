@@ -1,11 +1,11 @@
 'worklet';
 
-import type { Point, Quad } from '@/domain/geometry';
+import { getDistance, type Point, type Quad } from '@/domain/geometry';
+import { getPolygonArea } from '@/domain/quad';
 import type { LumaImage } from '@/domain/still';
 
-import { createHomography, getDistance, projectPoint } from '../pageRendering/perspective';
-import { getQuantile } from '../pageRendering/planes';
-import { getPolygonArea } from './polygons';
+import { createHomography, projectPoint } from '../perspective';
+import { getMean, getQuantile } from '../statistics';
 
 /** `chroma` is empty for a live frame. */
 export interface ColorImage {
@@ -50,12 +50,6 @@ const STATION_COUNT = 10;
 /** Distances from a side, relative to the square root of the area. */
 const MARGIN_DISTANCE = 0.028;
 const FAR_DISTANCE = 0.1;
-
-export function getMean(values: number[]): number {
-  let sum = 0;
-  for (let index = 0; index < values.length; index++) sum += values[index];
-  return sum / values.length;
-}
 
 /** Returns the index of the pixel at `x`, `y`, kept one pixel inside the border. */
 function getInnerIndex(image: LumaImage, x: number, y: number): number {

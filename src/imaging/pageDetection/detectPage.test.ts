@@ -3,12 +3,13 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 
 import { WHOLE_IMAGE_QUAD } from '@/domain/documents/page';
+import { getDistance } from '@/domain/geometry';
+import { isConvexQuad } from '@/domain/quad';
 import { createFrame, createPagePhoto, projectSheet, TILTED_QUAD } from '@dev/fixtures/pagePhoto';
 import { trackSkiaObjects } from '@dev/node/trackSkiaObjects';
 import { isolateWorklet } from '@tests/support/isolateWorklet';
 import { createSolidJpeg, imagingContext } from '@tests/support/testImages';
 
-import { getDistance, isConvexQuad } from '../pageRendering/perspective';
 import { detectPageInFrame, PAGE_ANALYSIS_SIDE } from './detectPageInFrame';
 import { detectPageInStill } from './detectPageInStill';
 

@@ -4,7 +4,7 @@ import type { Quad } from '@/domain/geometry';
 import type { LumaImage } from '@/domain/still';
 
 import { mergeSegments } from './lines';
-import { normalizeQuad } from './polygons';
+import { normalizeQuad } from './normalizeQuad';
 import { findCandidates } from './quadSearch';
 import { createScene } from './scene';
 import { findSegments } from './segments';

@@ -2,13 +2,13 @@
 
 import type { Quad, Size } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
+import { scaleQuad } from '@/domain/quad';
 import type { LumaImage } from '@/domain/still';
 
 import { runWithDisposal } from '../disposal';
 import { decodeImage } from '../images';
-import { scaleQuad } from '../pageRendering/perspective';
 import { createFrameBorders, mergeSegments } from './lines';
-import { normalizeQuad } from './polygons';
+import { normalizeQuad } from './normalizeQuad';
 import { findCandidates } from './quadSearch';
 import { refineCorners } from './refineCorners';
 import { createScene } from './scene';

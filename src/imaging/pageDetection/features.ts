@@ -1,15 +1,16 @@
 'worklet';
 
 import { clamp, type Point, type Quad } from '@/domain/geometry';
+import { getPolygonArea } from '@/domain/quad';
 
 import {
   createHomography,
   estimateRectangle,
   invertHomography,
   projectPoint,
-} from '../pageRendering/perspective';
-import { getMean, measureAppearance } from './appearance';
-import { getPolygonArea } from './polygons';
+} from '../perspective';
+import { getMean } from '../statistics';
+import { measureAppearance } from './appearance';
 import type { Candidate } from './quadSearch';
 import type { Scene } from './scene';
 import type { Segment } from './segments';

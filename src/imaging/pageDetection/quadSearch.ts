@@ -1,10 +1,10 @@
 'worklet';
 
 import type { Quad, Size } from '@/domain/geometry';
+import { getMaximumCornerDistance, getPolygonArea, isConvexQuad } from '@/domain/quad';
 
-import { estimateRectangle, isConvexQuad } from '../pageRendering/perspective';
+import { estimateRectangle } from '../perspective';
 import { BIN_COUNT, getCrossingPosition, intersectLines, type SupportedLine } from './lines';
-import { getMaximumCornerDistance, getPolygonArea } from './polygons';
 
 export interface Side {
   line: SupportedLine;

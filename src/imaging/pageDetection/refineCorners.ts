@@ -1,12 +1,11 @@
 'worklet';
 
-import { clamp, type Point, type Quad, type Size } from '@/domain/geometry';
+import { clamp, getDistance, type Point, type Quad, type Size } from '@/domain/geometry';
+import { getPolygonArea, isConvexQuad } from '@/domain/quad';
 import type { LumaImage } from '@/domain/still';
 
-import { getDistance, isConvexQuad } from '../pageRendering/perspective';
-import { getMean } from './appearance';
+import { getMean } from '../statistics';
 import { fitLine, intersectLines, type Line } from './lines';
-import { getPolygonArea } from './polygons';
 
 const STATION_COUNT = 32;
 /** The stations nearest to a corner, which give the direction of a curved side there. */

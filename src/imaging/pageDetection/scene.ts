@@ -2,8 +2,8 @@
 
 import type { Point } from '@/domain/geometry';
 
-import { getQuantile } from '../pageRendering/planes';
-import { getMean, samplePatch, type ColorImage } from './appearance';
+import { getMean, getQuantile } from '../statistics';
+import { samplePatch, type ColorImage } from './appearance';
 import type { Segment } from './segments';
 
 /** What all candidates of one image are measured against. */

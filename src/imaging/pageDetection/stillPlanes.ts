@@ -8,7 +8,7 @@ import type { LumaImage } from '@/domain/still';
 
 import { runWithDisposal } from '../disposal';
 import { getImageSize, readRgbaPixels, resizeImage } from '../images';
-import { closePixels, extractPlane, LUMA_MIX, type ChannelMix } from '../pageRendering/planes';
+import { closePixels, extractPlane, LUMA_MIX, type ChannelMix } from '../planes';
 
 /** One photo at the scales and in the channels where different page edges show. */
 export interface StillPlanes {

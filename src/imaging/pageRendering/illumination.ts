@@ -8,7 +8,8 @@ import type { LumaImage } from '@/domain/still';
 
 import { runWithDisposal } from '../disposal';
 import { createRgbaImage, getImageSize, readRgbaPixels, resizeImage } from '../images';
-import { closePixels, extractPlane, getQuantile, LUMA_MIX } from './planes';
+import { closePixels, extractPlane, LUMA_MIX } from '../planes';
+import { getMedian, getQuantile } from '../statistics';
 
 const MAP_SIDE = 160;
 const BLOCK_SIDE = 4;
@@ -60,13 +61,13 @@ function fillHoles(image: LumaImage): Uint8Array {
 
 /** Returns the median colour of the brighter half of the pixels. */
 function getPaperColor(rgbaPixels: Uint8Array, luma: LumaImage): number[] {
-  const medianLuma = getQuantile(luma.pixels, 0.5);
+  const medianLuma = getMedian(luma.pixels);
   return [0, 1, 2].map((channel) => {
     const values: number[] = [];
     for (let index = 0; index < luma.pixels.length; index += 3) {
       if (luma.pixels[index] >= medianLuma) values.push(rgbaPixels[index * 4 + channel]);
     }
-    return Math.max(1, getQuantile(values, 0.5) || medianLuma);
+    return Math.max(1, getMedian(values) || medianLuma);
   });
 }
 

@@ -2,22 +2,16 @@
 
 import { FilterMode, MipmapMode, Skia, type SkImage } from '@shopify/react-native-skia';
 
-import { clamp, limitSize, scaleSize, type Quad, type Size } from '@/domain/geometry';
+import { clamp, getDistance, limitSize, scaleSize, type Quad, type Size } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
 import type { PageLook } from '@/domain/pageLook';
+import { isConvexQuad, scaleQuad } from '@/domain/quad';
 import { assembleJpeg, parseJpeg } from '@/export/jpeg';
 
 import { runWithDisposal } from '../disposal';
 import { decodeImage, encodeJpeg, getImageSize, renderImage, resizeImage } from '../images';
+import { createHomography, estimateRectangle, invertHomography } from '../perspective';
 import { applyLook } from './applyLook';
-import {
-  createHomography,
-  estimateRectangle,
-  getDistance,
-  invertHomography,
-  isConvexQuad,
-  scaleQuad,
-} from './perspective';
 
 export interface PageRenderRequest {
   imageBytes: Uint8Array;

@@ -2,7 +2,7 @@
 
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
-import { limitSize, scaleSize } from '@/domain/geometry';
+import { limitSize, scaleRect, scaleSize } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
 import type { PortraitBlur } from '@/domain/settings';
 
@@ -11,7 +11,6 @@ import { getImageSize, resizeImage } from '../images';
 import { drawPass, renderPass } from '../shaderPass';
 import { getPixelTaps, unrollTaps } from './discSampling';
 import type { Matte } from './matte';
-import { scaleRect } from './regions';
 
 /** The radius of the bokeh disc, as a fraction of the photo's longer side. */
 const BLUR_RADII: Record<PortraitBlur, number> = { low: 0.009, medium: 0.015, high: 0.024 };

@@ -2,20 +2,11 @@
 
 import type { SkImage } from '@shopify/react-native-skia';
 
-import type { Rect, Size } from '@/domain/geometry';
+import { scaleRect, type Rect, type Size } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
 
 import { runWithDisposal } from '../disposal';
 import { renderImage, resizeImage } from '../images';
-
-export function scaleRect(rect: Rect, scaleX: number, scaleY: number): Rect {
-  return {
-    x: rect.x * scaleX,
-    y: rect.y * scaleY,
-    width: rect.width * scaleX,
-    height: rect.height * scaleY,
-  };
-}
 
 /** Converts the normalized `region` to the nearest whole pixels of `size`. */
 export function getPixelRegion(region: Rect, size: Size): Rect {

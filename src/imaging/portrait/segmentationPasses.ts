@@ -2,7 +2,7 @@
 
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { limitSize, type Rect } from '@/domain/geometry';
+import { limitSize, scaleRect, type Rect } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
 import type { JpegStill } from '@/domain/still';
 
@@ -12,7 +12,7 @@ import { decodeStill, type DecodedStill } from '../still';
 import { GRID_SIZE, LOWER_VIEW_ROW, type TensorPair, type Views } from './fuseViews';
 import { createModelInput, MODEL_SIDE } from './modelInput';
 import { findPersonRegion } from './personRegion';
-import { cropImage, scaleRect } from './regions';
+import { cropImage } from './regions';
 
 const PREVIEW_SIDE = 1024;
 const MODEL_SIZE = { width: MODEL_SIDE, height: MODEL_SIDE };

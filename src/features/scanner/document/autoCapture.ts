@@ -1,6 +1,6 @@
 import type { AnalyzedFrame } from '@/application/documents/addPage';
 import type { Quad } from '@/domain/geometry';
-import { getMaximumCornerDistance, getPolygonArea } from '@/imaging/pageDetection/polygons';
+import { getMaximumCornerDistance, getPolygonArea } from '@/domain/quad';
 import { createPageSignature, isSamePage, type PageSignature } from '@/imaging/pageSignature';
 
 export const HOLD_DURATION_MS = 800;

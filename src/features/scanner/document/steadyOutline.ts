@@ -1,5 +1,5 @@
-import type { Quad } from '@/domain/geometry';
-import { getMaximumCornerDistance } from '@/imaging/pageDetection/polygons';
+import { getDistance, type Quad } from '@/domain/geometry';
+import { getMaximumCornerDistance } from '@/domain/quad';
 
 export interface OutlineState {
   /** What the viewfinder draws. */
@@ -22,7 +22,7 @@ function isNear(first: Quad, second: Quad): boolean {
 
 /** Near 45° the detector can start at either corner, so corners are paired by distance. */
 function blendQuads(current: Quad, detected: Quad): Quad {
-  const distances = detected.map(({ x, y }) => Math.hypot(x - current[0].x, y - current[0].y));
+  const distances = detected.map((corner) => getDistance(corner, current[0]));
   const offset = distances.indexOf(Math.min(...distances));
   return current.map(({ x, y }, index) => {
     const target = detected[(index + offset) % 4];

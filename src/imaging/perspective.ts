@@ -18,25 +18,6 @@ const LOG_FOCAL_LENGTH_DEVIATION = 0.25;
 const SKEW_DEVIATION = 0.02;
 const FOCAL_LENGTH_FACTORS = Array.from({ length: 41 }, (_, index) => 1.05 ** (index - 14));
 
-export function getDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
-
-export function scaleQuad(quad: Quad, scaleX: number, scaleY: number): Quad {
-  return quad.map(({ x, y }) => ({ x: x * scaleX, y: y * scaleY })) as Quad;
-}
-
-/** Whether `quad` is strictly convex and clockwise, as every view of a page is. */
-export function isConvexQuad(quad: Quad): boolean {
-  return quad.every((corner, index) => {
-    const next = quad[(index + 1) % 4];
-    const opposite = quad[(index + 2) % 4];
-    return (
-      (next.x - corner.x) * (opposite.y - next.y) > (next.y - corner.y) * (opposite.x - next.x)
-    );
-  });
-}
-
 /** Returns the homography that maps the unit square's corners to those of `quad`. */
 export function createHomography(quad: Quad): Homography {
   const [topLeft, topRight, bottomRight, bottomLeft] = quad;

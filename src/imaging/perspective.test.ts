@@ -1,16 +1,10 @@
 import fc from 'fast-check';
 
+import { getDistance } from '@/domain/geometry';
+import { isConvexQuad, scaleQuad } from '@/domain/quad';
 import { projectSheet, TILTED_QUAD } from '@dev/fixtures/pagePhoto';
 
-import {
-  createHomography,
-  estimateRectangle,
-  getDistance,
-  invertHomography,
-  isConvexQuad,
-  projectPoint,
-  scaleQuad,
-} from './perspective';
+import { createHomography, estimateRectangle, invertHomography, projectPoint } from './perspective';
 
 const SIZE = { width: 3000, height: 4000 };
 

@@ -26,11 +26,6 @@ export function extractPlane(rgbaPixels: Uint8Array, size: Size, mix: ChannelMix
   return { pixels: new Uint8Array(values.buffer), width: size.width, height: size.height };
 }
 
-/** Returns the value that the fraction `rank` of the non-empty `values` is below. */
-export function getQuantile(values: ArrayLike<number>, rank: number): number {
-  return new Float32Array(values).sort()[Math.round(rank * (values.length - 1))];
-}
-
 /** Replaces each value by the maximum of itself and the values `step` before and after it. */
 function dilateAlong(values: Uint8Array, step: number, lineLength: number): Uint8Array {
   const dilated = values.slice();
