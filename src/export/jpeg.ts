@@ -23,6 +23,8 @@ const APP2 = 0xe2;
 /** Adobe's segment declares the colour transform, so decoders need it. */
 const APP14 = 0xee;
 const START_OF_FRAME_MARKERS = [0xc0, 0xc1, 0xc2, 0xc9, 0xca];
+/** The marker, the length, `ICC_PROFILE\0`, and the segment's index and count. */
+const PROFILE_HEADER_BYTE_COUNT = 18;
 
 export function isJpeg(bytes: Uint8Array): boolean {
   return bytes[0] === 0xff && bytes[1] === 0xd8;
@@ -115,4 +117,11 @@ export function replaceExifSegment(bytes: Uint8Array, exifSegment: Uint8Array): 
     offset = end;
   }
   return concatenateBytes([...parts, bytes.subarray(offset)]);
+}
+
+/** Returns the ICC profile that `profileSegments` hold. */
+export function joinColorProfile(profileSegments: Uint8Array[]): Uint8Array {
+  return concatenateBytes(
+    profileSegments.map((segment) => segment.subarray(PROFILE_HEADER_BYTE_COUNT)),
+  );
 }

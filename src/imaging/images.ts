@@ -15,6 +15,7 @@ import {
 import { createAppError } from '@/domain/errors';
 import { scaleSize, type Size } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
+import { assembleJpeg, parseJpeg } from '@/export/jpeg';
 
 import { runWithDisposal } from './disposal';
 
@@ -91,6 +92,11 @@ export function readRgbaPixels(image: SkImage): Uint8Array {
   return pixels as Uint8Array;
 }
 
+/** Returns the unpremultiplied RGBA bytes of `image` at `size`. */
+export function readResizedPixels(context: ImagingContext, image: SkImage, size: Size): Uint8Array {
+  return runWithDisposal((track) => readRgbaPixels(track(resizeImage(context, image, size))));
+}
+
 /** Returns a raster image of unpremultiplied RGBA `pixels`, which the caller disposes. */
 export function createRgbaImage(pixels: Uint8Array, size: Size): SkImage {
   return runWithDisposal((track) => {
@@ -138,4 +144,13 @@ export function encodeJpeg(image: SkImage, quality: number): Uint8Array {
 
 export function encodePng(image: SkImage): Uint8Array {
   return encodeImage(image, ImageFormat.PNG, 100);
+}
+
+/** Omits the sRGB profile that Skia embeds. The only metadata is `profileSegments`. */
+export function encodeBareJpeg(
+  image: SkImage,
+  quality: number,
+  profileSegments: Uint8Array[] = [],
+): Uint8Array {
+  return assembleJpeg(profileSegments, parseJpeg(encodeJpeg(image, quality)).imageSegments);
 }

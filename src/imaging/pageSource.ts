@@ -5,10 +5,10 @@ import { Skia } from '@shopify/react-native-skia';
 import { createAppError } from '@/domain/errors';
 import { limitSize, type Size } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
-import { assembleJpeg, isJpeg, parseJpeg } from '@/export/jpeg';
+import { isJpeg, parseJpeg } from '@/export/jpeg';
 
 import { runWithDisposal } from './disposal';
-import { decodeImage, encodeJpeg, getImageSize, renderImage, resizeImage } from './images';
+import { decodeImage, encodeBareJpeg, getImageSize, renderImage, resizeImage } from './images';
 import { MAX_STILL_PIXEL_COUNT } from './still';
 
 /** Leaves a page that fills three quarters of the photo its full 200 dpi. */
@@ -43,7 +43,7 @@ export function encodePageSource(context: ImagingContext, imageBytes: Uint8Array
       canvas.clear(Skia.Color('white'));
       canvas.drawImage(resized, 0, 0);
     });
-    const { imageSegments } = parseJpeg(encodeJpeg(track(opaque), SOURCE_QUALITY));
-    return { width: size.width, height: size.height, bytes: assembleJpeg([], imageSegments) };
+    const bytes = encodeBareJpeg(track(opaque), SOURCE_QUALITY);
+    return { width: size.width, height: size.height, bytes };
   });
 }

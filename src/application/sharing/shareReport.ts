@@ -1,6 +1,7 @@
 import type { Capture } from '@/domain/capture';
+import { A4_SIZE } from '@/domain/documents/pdfPageLayout';
 import { fitRect, type Point } from '@/domain/geometry';
-import { A4_SIZE, createPdfWriter, type PdfPage, type PdfWriter } from '@/export/pdf/pdfWriter';
+import { createPdfWriter, type PdfPage, type PdfWriter } from '@/export/pdf/pdfWriter';
 import { renderReportPhoto } from '@/imaging/report/renderReportPhoto';
 import {
   renderTextPanel,

@@ -2,9 +2,10 @@ import { fitRect, type Rect, type Size } from '../geometry';
 
 export type PaperSize = 'a4' | 'letter' | 'original';
 
-/** Portrait, in points. */
+/** Paper sizes are portrait, in points. */
+export const A4_SIZE: Size = { width: 595.28, height: 841.89 };
 const PAPER_SIZES: Record<Exclude<PaperSize, 'original'>, Size> = {
-  a4: { width: 595.28, height: 841.89 },
+  a4: A4_SIZE,
   letter: { width: 612, height: 792 },
 };
 const LETTER_REGIONS = /-(US|CA|MX|PH|CL|CO|CR|GT|PA|PR|VE)(-|$)/i;
@@ -24,7 +25,7 @@ export function layOutPdfPage(imageSize: Size, paperSize: PaperSize): { size: Si
     const { width, height } = imageSize;
     // Readers refuse a side above 14,400 points.
     const scale = Math.min(
-      PAPER_SIZES.a4.width / Math.min(width, height),
+      A4_SIZE.width / Math.min(width, height),
       14_400 / Math.max(width, height),
     );
     const size = { width: width * scale, height: height * scale };

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
+import { A4_SIZE } from '@/domain/documents/pdfPageLayout';
 import { readPdf } from '@tests/support/readPdf';
 import { createSolidJpeg } from '@tests/support/testImages';
 
 import { assembleJpeg, parseJpeg } from '../jpeg';
-import { A4_SIZE, createPdfWriter } from './pdfWriter';
+import { createPdfWriter } from './pdfWriter';
 import { splitIntoVisualSegments } from './visualOrder';
 
 const RECT = { x: 50, y: 100, width: 200, height: 10 };

@@ -1,16 +1,13 @@
 import { createAppError } from '@/domain/errors';
 import type { Rect, Size } from '@/domain/geometry';
 
-import { concatenateBytes } from '../bytes';
 import type { ByteSink } from '../byteSink';
-import { parseJpeg } from '../jpeg';
+import { joinColorProfile, parseJpeg } from '../jpeg';
 import { createObjectWriter, type ObjectWriter } from './objectWriter';
 import { formatNumbers, formatTextString } from './syntax';
 import { createTextLayer, type PdfTextLine } from './textLayer';
 
 export type { PdfTextLine };
-
-export const A4_SIZE: Size = { width: 595.28, height: 841.89 };
 
 export interface PdfImage {
   /** An upright greyscale or colour JPEG. It is embedded unchanged, with any metadata. */
@@ -36,8 +33,6 @@ export interface PdfWriter {
 }
 
 const DEVICE_COLOR_SPACES: Record<number, string> = { 1: '/DeviceGray', 3: '/DeviceRGB' };
-/** The marker, the length, `ICC_PROFILE\0`, the chunk number and the chunk count. */
-const PROFILE_HEADER_BYTE_COUNT = 18;
 
 const FILL_RULE = '0.85 g 0 0 1 1 re f';
 
@@ -56,9 +51,7 @@ async function writeImage(objects: ObjectWriter, bytes: Uint8Array): Promise<str
   if (colorProfileSegments.length > 0) {
     const profile = await objects.writeStream(
       `/N ${componentCount} /Alternate ${colorSpace}`,
-      concatenateBytes(
-        colorProfileSegments.map((part) => part.subarray(PROFILE_HEADER_BYTE_COUNT)),
-      ),
+      joinColorProfile(colorProfileSegments),
     );
     colorSpace = `[/ICCBased ${profile}]`;
   }

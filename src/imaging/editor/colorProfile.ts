@@ -3,12 +3,11 @@
 import { Skia, type SkColorFilter } from '@shopify/react-native-skia';
 
 import type { ColorMatrix } from '@/domain/editor/colorMatrix';
-import { concatenateBytes, createDataView, hasAsciiAt } from '@/export/bytes';
+import { createDataView, hasAsciiAt } from '@/export/bytes';
+import { joinColorProfile } from '@/export/jpeg';
 
 import type { Track } from '../disposal';
 
-/** The marker, the length, `ICC_PROFILE\0`, and the segment's index and count. */
-const SEGMENT_HEADER_BYTE_COUNT = 18;
 const TAG_TABLE_OFFSET = 132;
 const TAG_BYTE_COUNT = 12;
 const XYZ_BYTE_COUNT = 20;
@@ -36,9 +35,7 @@ function readPrimary(profile: Uint8Array, tagName: string): number[] | null {
 
 /** Returns the linear-light matrix from the profile's primaries to sRGB, or null without them. */
 export function readGamutMatrix(profileSegments: Uint8Array[]): ColorMatrix | null {
-  const profile = concatenateBytes(
-    profileSegments.map((segment) => segment.subarray(SEGMENT_HEADER_BYTE_COUNT)),
-  );
+  const profile = joinColorProfile(profileSegments);
   const primaries = ['rXYZ', 'gXYZ', 'bXYZ']
     .map((tagName) => readPrimary(profile, tagName))
     .filter((primary) => primary !== null);

@@ -5,8 +5,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { limitSize } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
 
-import { runWithDisposal } from '../disposal';
-import { getImageSize, readRgbaPixels, resizeImage } from '../images';
+import { getImageSize, readResizedPixels } from '../images';
 import { renderPass } from '../shaderPass';
 import type { DenoisedLayers } from './denoiseMerge';
 import { DEVELOP_SHADER } from './developShader';
@@ -19,9 +18,7 @@ const METERING_SIDE = 48;
 
 function measureToneGain(context: ImagingContext, image: SkImage): number {
   const size = limitSize(getImageSize(image), METERING_SIDE);
-  return runWithDisposal((track) =>
-    computeToneGain(readRgbaPixels(track(resizeImage(context, image, size)))),
-  );
+  return computeToneGain(readResizedPixels(context, image, size));
 }
 
 /** Returns the finished picture, which the caller disposes. */

@@ -8,7 +8,7 @@ import { NIGHT_MAX_SIDE } from '@/domain/night';
 import type { StillSource } from '@/domain/still';
 
 import { runWithDisposal } from '../disposal';
-import { copyToRasterImage, getImageSize, readRgbaPixels, resizeImage } from '../images';
+import { copyToRasterImage, getImageSize, readResizedPixels, resizeImage } from '../images';
 import { measureSharpness } from '../sharpness';
 import {
   decodeStill,
@@ -55,9 +55,7 @@ export function prepareFrame(context: ImagingContext, source: StillSource): Nigh
 
 function requireNoiseReduction(context: ImagingContext, noiseFraction: SkImage): void {
   const size = limitSize(getImageSize(noiseFraction), NOISE_FRACTION_SAMPLE_SIDE);
-  const pixels = runWithDisposal((track) =>
-    readRgbaPixels(track(resizeImage(context, noiseFraction, size))),
-  );
+  const pixels = readResizedPixels(context, noiseFraction, size);
   let sum = 0;
   for (let offset = 0; offset < pixels.length; offset += 4) sum += pixels[offset];
   const mean = sum / 255 / (pixels.length / 4);

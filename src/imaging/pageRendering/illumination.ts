@@ -6,8 +6,7 @@ import { limitSize, scaleSize, type Size } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
 import type { LumaImage } from '@/domain/still';
 
-import { runWithDisposal } from '../disposal';
-import { createRgbaImage, getImageSize, readRgbaPixels, resizeImage } from '../images';
+import { createRgbaImage, getImageSize, readResizedPixels } from '../images';
 import { closePixels, extractPlane, LUMA_MIX } from '../planes';
 import { getMedian, getQuantile } from '../statistics';
 
@@ -152,25 +151,23 @@ function hasLightInk(image: LumaImage): boolean {
  * caller disposes. A page that is not light paper, such as a cover, gets a uniform neutral level.
  */
 export function estimateIllumination(context: ImagingContext, page: SkImage): SkImage {
-  return runWithDisposal((track) => {
-    const size = limitSize(getImageSize(page), MAP_SIDE);
-    const detailSize = scaleSize(size, BLOCK_SIDE);
-    const detailPixels = readRgbaPixels(track(resizeImage(context, page, detailSize)));
-    const detailLuma = extractPlane(detailPixels, detailSize, LUMA_MIX);
-    const rgbaPixels = closePixels(poolBrightest(detailPixels, detailLuma), size, CLOSING_RADIUS);
-    const luma = extractPlane(rgbaPixels, size, LUMA_MIX);
-    const paperColor = getPaperColor(rgbaPixels, luma);
-    const mask = erodeMask(createPaperMask(rgbaPixels, luma, paperColor), size.width);
+  const size = limitSize(getImageSize(page), MAP_SIDE);
+  const detailSize = scaleSize(size, BLOCK_SIDE);
+  const detailPixels = readResizedPixels(context, page, detailSize);
+  const detailLuma = extractPlane(detailPixels, detailSize, LUMA_MIX);
+  const rgbaPixels = closePixels(poolBrightest(detailPixels, detailLuma), size, CLOSING_RADIUS);
+  const luma = extractPlane(rgbaPixels, size, LUMA_MIX);
+  const paperColor = getPaperColor(rgbaPixels, luma);
+  const mask = erodeMask(createPaperMask(rgbaPixels, luma, paperColor), size.width);
 
-    const isLightPaper =
-      Math.min(...paperColor) >= (1 - MAXIMUM_PAPER_SATURATION) * Math.max(...paperColor) &&
-      mask.reduce((sum, value) => sum + value, 0) >= MINIMUM_PAPER_FRACTION * mask.length &&
-      !hasLightInk(detailLuma);
-    if (!isLightPaper) {
-      const level = Math.max(MINIMUM_UNIFORM_LEVEL, getQuantile(luma.pixels, 0.99), ...paperColor);
-      return createRgbaImage(new Uint8Array([level, level, level, 255]), { width: 1, height: 1 });
-    }
-    interpolatePaper(rgbaPixels, mask, size, paperColor);
-    return createRgbaImage(rgbaPixels, size);
-  });
+  const isLightPaper =
+    Math.min(...paperColor) >= (1 - MAXIMUM_PAPER_SATURATION) * Math.max(...paperColor) &&
+    mask.reduce((sum, value) => sum + value, 0) >= MINIMUM_PAPER_FRACTION * mask.length &&
+    !hasLightInk(detailLuma);
+  if (!isLightPaper) {
+    const level = Math.max(MINIMUM_UNIFORM_LEVEL, getQuantile(luma.pixels, 0.99), ...paperColor);
+    return createRgbaImage(new Uint8Array([level, level, level, 255]), { width: 1, height: 1 });
+  }
+  interpolatePaper(rgbaPixels, mask, size, paperColor);
+  return createRgbaImage(rgbaPixels, size);
 }

@@ -6,10 +6,9 @@ import { clamp, getDistance, limitSize, scaleSize, type Quad, type Size } from '
 import type { ImagingContext } from '@/domain/imagingContext';
 import type { PageLook } from '@/domain/pageLook';
 import { isConvexQuad, scaleQuad } from '@/domain/quad';
-import { assembleJpeg, parseJpeg } from '@/export/jpeg';
 
 import { runWithDisposal } from '../disposal';
-import { decodeImage, encodeJpeg, getImageSize, renderImage, resizeImage } from '../images';
+import { decodeImage, encodeBareJpeg, getImageSize, renderImage, resizeImage } from '../images';
 import { createHomography, estimateRectangle, invertHomography } from '../perspective';
 import { applyLook } from './applyLook';
 
@@ -78,11 +77,6 @@ function rectifyPage(context: ImagingContext, photo: SkImage, quad: Quad): SkIma
       canvas.drawImageOptions(source, 0, 0, FilterMode.Linear, MipmapMode.None);
     });
   });
-}
-
-/** Skia embeds a colour profile, which every page of a PDF would repeat. */
-function encodeBareJpeg(image: SkImage, quality: number): Uint8Array {
-  return assembleJpeg([], parseJpeg(encodeJpeg(image, quality)).imageSegments);
 }
 
 /** Returns the best of `JPEG_QUALITIES` within `TARGET_BYTE_COUNT`, or else the last. */

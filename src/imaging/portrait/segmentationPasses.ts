@@ -7,7 +7,13 @@ import type { ImagingContext } from '@/domain/imagingContext';
 import type { JpegStill } from '@/domain/still';
 
 import { runWithDisposal } from '../disposal';
-import { copyToRasterImage, getImageSize, readRgbaPixels, resizeImage } from '../images';
+import {
+  copyToRasterImage,
+  getImageSize,
+  readResizedPixels,
+  readRgbaPixels,
+  resizeImage,
+} from '../images';
 import { decodeStill, type DecodedStill } from '../still';
 import { GRID_SIZE, LOWER_VIEW_ROW, type TensorPair, type Views } from './fuseViews';
 import { createModelInput, MODEL_SIDE } from './modelInput';
@@ -40,7 +46,7 @@ export function prepareFirstPass(context: ImagingContext, still: JpegStill): Fir
     return runWithDisposal((track) => {
       const size = limitSize(getImageSize(image), PREVIEW_SIDE);
       const preview = track(resizeImage(context, image, size));
-      const pixels = readRgbaPixels(track(resizeImage(context, preview, MODEL_SIZE)));
+      const pixels = readResizedPixels(context, preview, MODEL_SIZE);
       return {
         photo: { image, colorProfile },
         input: createModelInput(pixels, 0, false),
@@ -72,7 +78,7 @@ export function prepareSecondPass(
     const grid = track(cropImage(context, input.preview, region, GRID_SIZE));
     const gridPixels = readRgbaPixels(grid);
     const inputs = {
-      whole: createInputPair(readRgbaPixels(track(resizeImage(context, grid, MODEL_SIZE))), 0),
+      whole: createInputPair(readResizedPixels(context, grid, MODEL_SIZE), 0),
       upper: createInputPair(gridPixels, 0),
       lower: createInputPair(gridPixels, LOWER_VIEW_ROW),
     };

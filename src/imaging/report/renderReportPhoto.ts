@@ -2,10 +2,9 @@
 
 import { limitSize, type Size } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
-import { assembleJpeg, parseJpeg } from '@/export/jpeg';
 
 import { runWithDisposal } from '../disposal';
-import { encodeJpeg, getImageSize, resizeImage } from '../images';
+import { encodeBareJpeg, getImageSize, resizeImage } from '../images';
 import { decodeStill } from '../still';
 
 export interface ReportPhoto {
@@ -38,8 +37,7 @@ export function renderReportPhoto(
       const size = limitSize(fullSize, maximumSide);
       const resized =
         size.width === reduced.width() ? reduced : track(resizeImage(context, reduced, size));
-      const { imageSegments } = parseJpeg(encodeJpeg(resized, quality));
-      return { bytes: assembleJpeg(colorProfile, imageSegments), size };
+      return { bytes: encodeBareJpeg(resized, quality, colorProfile), size };
     });
 
   return runWithDisposal((track) => {

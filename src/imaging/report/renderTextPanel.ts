@@ -4,10 +4,9 @@ import { Skia, type SkParagraph } from '@shopify/react-native-skia';
 
 import type { Rect, Size } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
-import { assembleJpeg, parseJpeg } from '@/export/jpeg';
 
 import { runWithDisposal } from '../disposal';
-import { encodeJpeg, renderImage } from '../images';
+import { encodeBareJpeg, renderImage } from '../images';
 import { createParagraph } from '../text';
 
 /** Lengths are in points. */
@@ -69,7 +68,7 @@ export function renderTextPanel(context: ImagingContext, input: TextPanelInput):
       for (const { paragraph, top } of blocks) paragraph.paint(canvas, 0, top);
     });
     return {
-      bytes: assembleJpeg([], parseJpeg(encodeJpeg(track(image), QUALITY)).imageSegments),
+      bytes: encodeBareJpeg(track(image), QUALITY),
       size: { width: input.width, height: height / PIXELS_PER_POINT },
       lines: blocks.flatMap(({ paragraph, text, top }) => listLines(paragraph, text, top)),
     };
