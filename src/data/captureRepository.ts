@@ -1,7 +1,7 @@
 import { captureSchema, type Capture } from '@/domain/capture';
 
 import type { Reader, Transaction } from './database';
-import { defineTable, IN_JSON_ARRAY } from './table';
+import { countRows, defineTable, IN_JSON_ARRAY } from './table';
 
 export const captureTable = defineTable({
   name: 'captures',
@@ -29,9 +29,8 @@ export function listCapturesByStatus(
   return captureTable.select(reader, 'WHERE status = ? ORDER BY createdAt, id', [status]);
 }
 
-export async function countCaptures(reader: Reader, status: Capture['status']): Promise<number> {
-  const sql = 'SELECT count(*) AS rowCount FROM captures WHERE status = ?';
-  return (await reader.select<{ rowCount: number }>(sql, [status]))[0].rowCount;
+export function countCaptures(reader: Reader, status: Capture['status']): Promise<number> {
+  return countRows(reader, 'captures WHERE status = ?', [status]);
 }
 
 /** Returns the newest capture that is pending or kept. */
@@ -61,9 +60,8 @@ export async function listIdsQueuedForLibrary(reader: Reader): Promise<string[]>
   return (await reader.select<{ id: string }>(sql)).map((row) => row.id);
 }
 
-export async function countQueuedForLibrary(reader: Reader): Promise<number> {
-  const sql = `SELECT count(*) AS rowCount FROM captures WHERE ${QUEUED_FOR_LIBRARY}`;
-  return (await reader.select<{ rowCount: number }>(sql))[0].rowCount;
+export function countQueuedForLibrary(reader: Reader): Promise<number> {
+  return countRows(reader, `captures WHERE ${QUEUED_FOR_LIBRARY}`);
 }
 
 export function markCapturesKept(transaction: Transaction, ids: string[]): Promise<number> {

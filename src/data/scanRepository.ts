@@ -11,7 +11,7 @@ import {
 import { foldText, getSearchTerms } from '@/domain/search';
 
 import type { Reader, Transaction } from './database';
-import { defineTable, IN_JSON_ARRAY } from './table';
+import { countRows, defineTable, IN_JSON_ARRAY } from './table';
 import { addUnreferencedFiles } from './unreferencedFileRepository';
 
 const summaryTable = defineTable({ name: 'scans', schema: scanSummarySchema });
@@ -38,9 +38,8 @@ export async function findScan(reader: Reader, id: string): Promise<Scan | null>
   return (await scanTable.select(reader, 'WHERE id = ? AND isDeleted = 0', [id]))[0] ?? null;
 }
 
-export async function countScans(reader: Reader): Promise<number> {
-  const sql = 'SELECT count(*) AS rowCount FROM scans WHERE isDeleted = 0';
-  return (await reader.select<{ rowCount: number }>(sql))[0].rowCount;
+export function countScans(reader: Reader): Promise<number> {
+  return countRows(reader, 'scans WHERE isDeleted = 0');
 }
 
 /** Folded text needs no case folding, so GLOB serves, and it is faster than LIKE and `instr`. */

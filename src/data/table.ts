@@ -15,6 +15,16 @@ export interface Table<Entity> {
   update(transaction: Transaction, id: SqlValue, changes: Partial<Entity>): Promise<boolean>;
 }
 
+/** `source` follows `FROM`: a table name and its clauses. */
+export async function countRows(
+  reader: Reader,
+  source: string,
+  parameters: SqlValue[] = [],
+): Promise<number> {
+  const sql = `SELECT count(*) AS rowCount FROM ${source}`;
+  return (await reader.select<{ rowCount: number }>(sql, parameters))[0].rowCount;
+}
+
 /** Maps entities to the rows of a table whose columns have the names of the schema's fields. */
 export function defineTable<Schema extends z.AnyZodObject>(definition: {
   name: string;

@@ -1,5 +1,7 @@
 import { z } from 'zod/v3';
 
+import type { Coordinates } from './location';
+
 export const CAPTURE_MODES = ['photo', 'video', 'night', 'portrait', 'pro'] as const;
 export type CaptureMode = (typeof CAPTURE_MODES)[number];
 
@@ -59,4 +61,12 @@ export type Capture = z.infer<typeof captureSchema>;
 
 export function getCapturePaths(capture: Capture): string[] {
   return [capture.localUri, capture.thumbnailUri, ...(capture.clipUri ? [capture.clipUri] : [])];
+}
+
+export function getSavedCoordinates({ latitude, longitude }: Capture): Coordinates | null {
+  return latitude === null || longitude === null ? null : { latitude, longitude };
+}
+
+export function getFileExtension({ kind }: Pick<Capture, 'kind'>): string {
+  return kind === 'video' ? 'mp4' : 'jpg';
 }

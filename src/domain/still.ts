@@ -22,3 +22,7 @@ export interface LumaImage {
   width: number;
   height: number;
 }
+
+export function disposeStillSource(source: StillSource): void {
+  if (source.type === 'frame') source.image.dispose();
+}

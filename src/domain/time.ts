@@ -7,6 +7,9 @@ export interface ZonedTime {
   utcOffsetMinutes: number;
 }
 
+/** The date-fns pattern of `Mon 11 Jan 2027`. */
+export const DATE_PATTERN = 'EEE d MMM yyyy';
+
 export function getLocalTime(epochMs: number = Date.now()): ZonedTime {
   return { epochMs, utcOffsetMinutes: 0 - new Date(epochMs).getTimezoneOffset() };
 }
@@ -26,6 +29,11 @@ export function formatUtcOffset(utcOffsetMinutes: number): string {
   return `${utcOffsetMinutes < 0 ? '-' : '+'}${magnitude}`;
 }
 
+/** Returns the offset of `time` as `UTC+01:00`. */
+export function formatTimeZone(time: ZonedTime): string {
+  return `UTC${formatUtcOffset(time.utcOffsetMinutes)}`;
+}
+
 export function formatIsoTime(time: ZonedTime): string {
   return formatTime(time, "yyyy-MM-dd'T'HH:mm:ss") + formatUtcOffset(time.utcOffsetMinutes);
 }
@@ -41,7 +49,7 @@ export function formatDayLabel(time: ZonedTime, now: ZonedTime = getLocalTime())
   if (dayCount === 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
   const isCurrentYear = formatTime(time, 'yyyy') === formatTime(now, 'yyyy');
-  return formatTime(time, isCurrentYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
+  return formatTime(time, isCurrentYear ? 'EEE d MMM' : DATE_PATTERN);
 }
 
 /** Returns a duration as `0:24` or `1:02:03`. */

@@ -1,7 +1,7 @@
 import type { WatermarkText } from './capture';
 import { formatCoordinates, type ResolvedLocation } from './location';
 import { collapseWhitespace } from './text';
-import { formatIsoTime, formatTime, formatUtcOffset, type ZonedTime } from './time';
+import { DATE_PATTERN, formatIsoTime, formatTime, formatTimeZone, type ZonedTime } from './time';
 import type { TimeFormat, WatermarkPreset } from './watermarkPreset';
 
 export interface WatermarkContent {
@@ -25,7 +25,6 @@ export interface Watermark {
 /** `searching` appears only in the viewfinder, before the first fix. */
 export type WatermarkLocation = ResolvedLocation | 'searching' | null;
 
-const DATE_PATTERN = 'EEE d MMM yyyy';
 const CLOCK_PATTERNS: Record<TimeFormat, string> = {
   '24h': 'HH:mm',
   '24h_seconds': 'HH:mm:ss',
@@ -61,10 +60,9 @@ function createTimeContent(preset: WatermarkPreset, time: ZonedTime): WatermarkC
   if (layout === 'memory') {
     return { headline: `’${formatTime(time, 'yy M d')}  ${clock}`, headlineDetails: [], lines: [] };
   }
-  const utcOffset = `UTC${formatUtcOffset(time.utcOffsetMinutes)}`;
   return {
     headline: clock,
-    headlineDetails: [formatTime(time, DATE_PATTERN), utcOffset],
+    headlineDetails: [formatTime(time, DATE_PATTERN), formatTimeZone(time)],
     lines: [],
   };
 }

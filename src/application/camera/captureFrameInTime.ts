@@ -1,12 +1,8 @@
 import { rejectAfterTimeout } from '@/domain/async';
-import type { StillSource } from '@/domain/still';
+import { disposeStillSource, type StillSource } from '@/domain/still';
 import type { CameraSession } from '@/services/Camera';
 
 const FRAME_TIMEOUT_MS = 3000;
-
-function disposeSource(source: StillSource): void {
-  if (source.type === 'frame') source.image.dispose();
-}
 
 /** @throws `timeout`, and disposes a frame that arrives later. */
 export async function captureFrameInTime(session: CameraSession): Promise<StillSource> {
@@ -14,7 +10,7 @@ export async function captureFrameInTime(session: CameraSession): Promise<StillS
   try {
     return await rejectAfterTimeout(source, FRAME_TIMEOUT_MS);
   } catch (error) {
-    source.then(disposeSource, () => undefined);
+    source.then(disposeStillSource, () => undefined);
     throw error;
   }
 }

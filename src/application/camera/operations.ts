@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { rejectAfterTimeout, throwIfAborted } from '@/domain/async';
+import { rejectAfterTimeout, throwIfAborted, waitForAbort } from '@/domain/async';
 import type { CameraEvent, CameraOperation, CameraState } from '@/domain/camera/cameraState';
 import type { Capture } from '@/domain/capture';
 import type { JpegStill } from '@/domain/still';
@@ -99,13 +99,6 @@ function runBurst(scope: OperationScope): Promise<void> {
       scope.dispatch({ type: 'burstFrameTaken' });
       scope.context.services.haptics.play('selection');
     },
-  });
-}
-
-function waitForAbort(signal: AbortSignal): Promise<void> {
-  return new Promise((resolve) => {
-    if (signal.aborted) resolve();
-    else signal.addEventListener('abort', () => resolve());
   });
 }
 

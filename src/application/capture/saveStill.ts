@@ -1,7 +1,7 @@
 import type { Capture } from '@/domain/capture';
 import { createAppError } from '@/domain/errors';
 import { createPhotoMetadata } from '@/domain/photoMetadata';
-import type { StillSource } from '@/domain/still';
+import { disposeStillSource, type StillSource } from '@/domain/still';
 import { encodeStill, type EncodedStill, type FinishOptions } from '@/imaging/still';
 
 import type { AppContext } from '../appContext';
@@ -75,7 +75,5 @@ export function savePhoto(
     captureContext,
     fields,
     render: (options) => context.services.imageWorker.run(encodeStill, { source, options }),
-  }).finally(() => {
-    if (source.type === 'frame') source.image.dispose();
-  });
+  }).finally(() => disposeStillSource(source));
 }

@@ -1,6 +1,6 @@
 import { captureTable } from '@/data/captureRepository';
 import type { Transaction } from '@/data/database';
-import type { Capture } from '@/domain/capture';
+import { getFileExtension, type Capture } from '@/domain/capture';
 import type { StampFields } from '@/domain/recording';
 
 import type { AppContext } from '../appContext';
@@ -15,7 +15,7 @@ export function createCapture(
   fileName = fields.id,
 ): Capture {
   return {
-    localUri: `captures/${fileName}.${fields.kind === 'video' ? 'mp4' : 'jpg'}`,
+    localUri: `captures/${fileName}.${getFileExtension(fields)}`,
     thumbnailUri: `thumbnails/${fileName}.jpg`,
     clipUri: null,
     libraryStatus: 'queued',

@@ -44,10 +44,12 @@ export async function importPages(
 ): Promise<ImportResult> {
   const { imagePicker, fileStorage } = context.services;
   const pickedImages = await imagePicker.pickImages(target.maximumCount);
-  const directory = await context.mediaStore.createTemporaryDirectory();
-  const images = pickedImages.map((image, index) => ({ ...image, path: `${directory}/${index}` }));
-  const result: ImportResult = { pages: [], errors: [] };
-  try {
+  return context.mediaStore.runInTemporaryDirectory(async (directory) => {
+    const images = pickedImages.map((image, index) => ({
+      ...image,
+      path: `${directory}/${index}`,
+    }));
+    const result: ImportResult = { pages: [], errors: [] };
     // The picker's copies can hold a location, so all of them move to where they are cleaned up.
     await Promise.allSettled(images.map(({ uri, path }) => fileStorage.moveFromUri(uri, path)));
     await exportEachItem(images, options, (image) =>
@@ -57,7 +59,5 @@ export async function importPages(
       ),
     );
     return result;
-  } finally {
-    await Promise.allSettled([fileStorage.remove(directory)]);
-  }
+  });
 }

@@ -1,5 +1,5 @@
 import { editTable } from '@/data/editRepository';
-import type { Capture } from '@/domain/capture';
+import { getSavedCoordinates, type Capture } from '@/domain/capture';
 import { createEdit } from '@/domain/editor/edit';
 import { showsWholeSource, type Recipe } from '@/domain/editor/recipe';
 import { createPhotoMetadata } from '@/domain/photoMetadata';
@@ -7,7 +7,6 @@ import { getLocalTime } from '@/domain/time';
 
 import type { AppContext } from '../appContext';
 import { requireCaptureCapacity, saveStill } from '../capture/saveStill';
-import { getSavedCoordinates } from '../sharing/captureExport';
 import { renderEdit, requireSourceCapture } from './editSources';
 
 /**

@@ -10,7 +10,7 @@ import {
   NIGHT_FRAME_INTERVAL_MS,
   type NightProgress,
 } from '@/domain/night';
-import type { StillSource } from '@/domain/still';
+import { disposeStillSource, type StillSource } from '@/domain/still';
 import { prepareFrame, type NightFrame } from '@/imaging/night/nightJobs';
 import type { CameraSession } from '@/services/Camera';
 import type { MotionSample } from '@/services/MotionSensor';
@@ -55,7 +55,7 @@ async function decodeFrame(services: NightServices, source: StillSource): Promis
   try {
     return await services.imageWorker.run(prepareFrame, source);
   } finally {
-    if (source.type === 'frame') source.image.dispose();
+    disposeStillSource(source);
   }
 }
 

@@ -37,14 +37,11 @@ export async function readCodesInPickedImage(context: AppContext): Promise<ReadC
   const { imagePicker, fileStorage, codeDetector } = context.services;
   const [image] = await imagePicker.pickImages(1);
   if (!image) return null;
-  const directory = await context.mediaStore.createTemporaryDirectory();
-  try {
+  return context.mediaStore.runInTemporaryDirectory(async (directory) => {
     const path = `${directory}/picked`;
     await fileStorage.moveFromUri(image.uri, path);
     requireSupportedSize(image);
     const detection = codeDetector.detectInImage(fileStorage.getUri(path));
     return readCodes(await rejectAfterTimeout(detection, IMAGE_DETECTION_TIMEOUT_MS));
-  } finally {
-    await Promise.allSettled([fileStorage.remove(directory)]);
-  }
+  });
 }

@@ -1,7 +1,6 @@
 import { listCapturesById } from '@/data/captureRepository';
-import type { Capture } from '@/domain/capture';
+import { getSavedCoordinates, type Capture } from '@/domain/capture';
 import { createAppError } from '@/domain/errors';
-import type { Coordinates } from '@/domain/location';
 import { createPhotoMetadata } from '@/domain/photoMetadata';
 import { formatTime, getCreationTime, getDayKey } from '@/domain/time';
 import { replaceJpegMetadata } from '@/export/exif';
@@ -41,10 +40,6 @@ export async function requireExportSpace(context: AppContext, byteCount: number)
   }
 }
 
-export function getSavedCoordinates({ latitude, longitude }: Capture): Coordinates | null {
-  return latitude === null || longitude === null ? null : { latitude, longitude };
-}
-
 export function getExportedCoordinates(capture: Capture, options: CaptureExportOptions) {
   return options.includesLocation ? getSavedCoordinates(capture) : null;
 }
@@ -77,10 +72,6 @@ export function createCollectionFileName(title: string, captures: Capture[], ext
   const dayKeys = captures.map((capture) => getDayKey(getCreationTime(capture))).sort();
   const period = [...new Set([dayKeys[0], dayKeys.at(-1)])].join(' to ');
   return createFileName(`${title} ${period}`, extension);
-}
-
-export function getFileExtension(capture: Capture): string {
-  return capture.kind === 'video' ? 'mp4' : 'jpg';
 }
 
 export function mustRemoveLocation(capture: Capture, options: CaptureExportOptions): boolean {

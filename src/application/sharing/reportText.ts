@@ -1,14 +1,19 @@
 import type { Capture } from '@/domain/capture';
 import { formatCoordinates, type Coordinates } from '@/domain/location';
 import { collapseWhitespace, formatCount } from '@/domain/text';
-import { formatDuration, formatTime, formatUtcOffset, getCreationTime } from '@/domain/time';
+import {
+  DATE_PATTERN,
+  formatDuration,
+  formatTime,
+  formatTimeZone,
+  getCreationTime,
+} from '@/domain/time';
 import type { PanelParagraph } from '@/imaging/report/renderTextPanel';
 
 import { formatCaptureType } from './captureExport';
 
 export const REPORT_TITLE = 'Check-in report';
 
-const DATE_PATTERN = 'EEE d MMM yyyy';
 const COLORS = { text: '#0D1B2A', secondary: '#5B6B80', accent: '#CF3023' };
 const STYLES = {
   title: { fontSize: 24, fontWeight: 800, color: COLORS.text, marginTop: 2 },
@@ -48,7 +53,7 @@ export function createCaptionText(
   coordinates: Coordinates | null,
 ): PanelParagraph[] {
   const time = getCreationTime(capture);
-  const utcOffset = `UTC${formatUtcOffset(time.utcOffsetMinutes)}`;
+  const utcOffset = formatTimeZone(time);
   const duration = capture.kind === 'video' ? ` (${formatDuration(capture.durationMs ?? 0)})` : '';
   const heading = `${position.index + 1} of ${position.count} · ${formatCaptureType(capture)}`;
   return [

@@ -1,5 +1,5 @@
-import type { Capture } from '@/domain/capture';
-import { formatTime, formatUtcOffset, getCreationTime, getLocalTime } from '@/domain/time';
+import { getFileExtension, type Capture } from '@/domain/capture';
+import { formatTime, formatTimeZone, getCreationTime, getLocalTime } from '@/domain/time';
 import type { ByteSink } from '@/export/byteSink';
 import { encodeCsv, type CsvValue } from '@/export/csv';
 import { createZipWriter } from '@/export/zip';
@@ -11,7 +11,6 @@ import {
   exportEachCapture,
   formatCaptureType,
   getExportedCoordinates,
-  getFileExtension,
   loadCaptures,
   mustRemoveLocation,
   requireExportSpace,
@@ -35,7 +34,7 @@ function createCsvRow(capture: Capture, fileName: string, options: CaptureExport
     fileName,
     formatTime(time, 'yyyy-MM-dd'),
     formatTime(time, 'HH:mm:ss'),
-    `UTC${formatUtcOffset(time.utcOffsetMinutes)}`,
+    formatTimeZone(time),
     formatCaptureType(capture),
     capture.watermarkText?.time ?? null,
     capture.watermarkText?.place ?? null,

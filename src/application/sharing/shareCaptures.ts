@@ -1,10 +1,9 @@
-import type { Capture } from '@/domain/capture';
+import { getFileExtension, type Capture } from '@/domain/capture';
 
 import type { AppContext } from '../appContext';
 import {
   createFileStems,
   exportEachCapture,
-  getFileExtension,
   loadCaptures,
   mustRemoveLocation,
   requireExportSpace,

@@ -1,9 +1,8 @@
-import { getSavedCoordinates } from '@/application/sharing/captureExport';
 import { listBadges } from '@/components/captures/captureLabels';
-import type { Capture, ProSettings } from '@/domain/capture';
+import { getSavedCoordinates, type Capture, type ProSettings } from '@/domain/capture';
 import { formatCoordinates } from '@/domain/location';
 import { formatByteCount } from '@/domain/text';
-import { formatDuration, formatUtcOffset, getCreationTime } from '@/domain/time';
+import { formatDuration, formatTimeZone, getCreationTime } from '@/domain/time';
 import { formatStampTime } from '@/domain/watermark';
 
 export interface Detail {
@@ -29,7 +28,7 @@ export function listDetails(capture: Capture): Detail[] {
   const values: Record<string, string | null | undefined> = {
     [capture.isEdit ? 'Edited' : 'Taken']: joinParts([
       formatStampTime(time, '24h_seconds'),
-      `UTC${formatUtcOffset(time.utcOffsetMinutes)}`,
+      formatTimeZone(time),
     ]),
     Type: joinParts([!isVideo && 'Photo', ...listBadges(capture).map((badge) => badge.label)]),
     Size: joinParts([

@@ -2,6 +2,7 @@ import { router, useNavigation } from 'expo-router';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { CAMERA_TIMEOUT_MS } from '@/application/camera/operations';
 import { addPage, type AddedPage, type AnalyzedFrame } from '@/application/documents/addPage';
 import { importPages, type ImportResult } from '@/application/documents/importPages';
 import { rejectAfterTimeout } from '@/domain/async';
@@ -15,7 +16,6 @@ import { useAsyncAction } from '@/store/useAsyncAction';
 
 import type { ScanSession } from './useScanSession';
 
-const PHOTO_TIMEOUT_MS = 10_000;
 const IMPORT_FAILURE_MESSAGE = 'The picture couldn’t be imported. Try again.';
 
 function describeImportFailure({ pages, errors }: ImportResult): string {
@@ -53,7 +53,7 @@ export function usePageCapture(session: ScanSession, cameraRef: RefObject<Camera
     await context.mediaStore.requireFreeSpace();
     const playsSound = context.preferences.getState().settings.shutterSound;
     const photo = cameraRef.current.capturePhoto({ flash: 'off', playsSound });
-    return (await rejectAfterTimeout(photo, PHOTO_TIMEOUT_MS)).bytes;
+    return (await rejectAfterTimeout(photo, CAMERA_TIMEOUT_MS)).bytes;
   }
 
   const capturePage = (trigger: 'automatic' | 'manual', liveFrame: AnalyzedFrame | undefined) =>
