@@ -42,12 +42,3 @@ export function getHoldingProgress(frameCount: number): NightProgress {
   const remainingSeconds = Math.max(1, Math.ceil(((1 - fraction) * NIGHT_HOLD_MS) / 1000));
   return { phase: 'holding', fraction, remainingSeconds };
 }
-
-/** Returns the notice for an outcome that the user did not expect, or null. */
-export function getNightNotice(outcome: NightOutcome): string | null {
-  return {
-    merged: null,
-    shaken: 'The phone moved too much. Saved the sharpest single shot.',
-    merge_failed: 'Couldn’t combine the shots. Saved the sharpest one.',
-  }[outcome];
-}

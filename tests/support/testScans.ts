@@ -1,4 +1,4 @@
-import { writeScans } from '@/application/scans/deleteScans';
+import { writeScans } from '@/application/scans/writeScans';
 import { insertScan, listScans } from '@/data/scanRepository';
 import { createDocumentScan, getScanDirectory } from '@/domain/scan';
 

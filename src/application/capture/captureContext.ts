@@ -1,6 +1,6 @@
 import type { CaptureMode, ProSettings } from '@/domain/capture';
 import type { ResolvedLocation } from '@/domain/location';
-import type { Stamp } from '@/domain/recording';
+import type { Stamp } from '@/domain/stamp';
 import { getLocalTime, type ZonedTime } from '@/domain/time';
 import { createWatermark, createWatermarkText } from '@/domain/watermark';
 import type { WatermarkPreset } from '@/domain/watermarkPreset';

@@ -1,7 +1,7 @@
 import { captureTable } from '@/data/captureRepository';
 import type { Transaction } from '@/data/database';
 import { getFileExtension, type Capture } from '@/domain/capture';
-import type { StampFields } from '@/domain/recording';
+import type { StampFields } from '@/domain/stamp';
 
 import type { AppContext } from '../appContext';
 import { syncPhotoLibrary } from '../library/syncPhotoLibrary';

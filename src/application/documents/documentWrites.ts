@@ -7,7 +7,7 @@ import { deriveTitle, joinPageTexts } from '@/domain/documents/page';
 import { getScanDirectory } from '@/domain/scan';
 
 import type { AppContext } from '../appContext';
-import { writeScans } from '../scans/deleteScans';
+import { writeScans } from '../scans/writeScans';
 
 /** Returns a new name each time, because a stored file is never overwritten. */
 export function createPageFilePath(context: AppContext, scanId: string): string {

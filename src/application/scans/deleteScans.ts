@@ -1,4 +1,3 @@
-import type { Transaction } from '@/data/database';
 import {
   markScanDeleted,
   unlinkAllScans,
@@ -7,15 +6,7 @@ import {
 } from '@/data/scanRepository';
 
 import type { AppContext } from '../appContext';
-
-/** Runs `body` in a transaction on the scans, then removes the journalled paths that it returns. */
-export async function writeScans(
-  context: AppContext,
-  body: (transaction: Transaction) => Promise<string[]>,
-): Promise<void> {
-  const paths = await context.database.write(['scans', 'scanPages'], body);
-  await context.mediaStore.removeUnreferencedFiles(paths);
-}
+import { writeScans } from './writeScans';
 
 export function deleteScan(context: AppContext, id: string): Promise<void> {
   return writeScans(context, (transaction) => unlinkScan(transaction, id));

@@ -5,8 +5,8 @@ import type { ParsedCode } from '@/domain/codes/payload';
 import type { Scan } from '@/domain/scan';
 
 import type { AppContext } from '../appContext';
-import { writeScans } from './deleteScans';
 import type { ReadCode } from './readCodes';
+import { writeScans } from './writeScans';
 
 export function createCodeScan(id: string, code: ParsedCode, createdAt: Date): Scan {
   return {

@@ -1,7 +1,7 @@
 import { rejectAfterTimeout } from '@/domain/async';
 import type { Size } from '@/domain/geometry';
 import { getClipDurationMs, type ClipRange } from '@/domain/motionClip';
-import type { Stamp } from '@/domain/recording';
+import type { Stamp } from '@/domain/stamp';
 import { renderVideoOverlay } from '@/imaging/video';
 import type { VideoExportRequest, VideoInfo } from '@/services/VideoExporter';
 

@@ -1,8 +1,12 @@
 import type { CameraNotice } from '@/application/camera/cameraNotice';
-import { getNightNotice } from '@/domain/night';
 import type { System } from '@/services/System';
 import { showErrorToast, showToast } from '@/store/toastStore';
 
+const NIGHT_MESSAGES = {
+  merged: null,
+  shaken: 'The phone moved too much. Saved the sharpest single shot.',
+  merge_failed: 'Couldn’t combine the shots. Saved the sharpest one.',
+};
 const PORTRAIT_MESSAGES = {
   blurred: null,
   no_person: 'No person found. Saved without blur.',
@@ -25,7 +29,7 @@ export function showCameraNotice(notice: CameraNotice, system: System): void {
         'The video couldn’t be finished. Retry from the Gallery.',
       );
     case 'nightSaved':
-      return showMessage(getNightNotice(notice.outcome));
+      return showMessage(NIGHT_MESSAGES[notice.outcome]);
     case 'portraitSaved':
       return showMessage(PORTRAIT_MESSAGES[notice.outcome]);
     case 'lockFailed':

@@ -1,19 +1,7 @@
 import { useState } from 'react';
 
+import { findSharpestIds } from '@/domain/burst';
 import type { Capture } from '@/domain/capture';
-
-/** Returns the id of the sharpest frame of each burst. */
-export function findSharpestIds(captures: Capture[]): Set<string> {
-  const sharpestByBurst = new Map<string, Capture>();
-  for (const capture of captures) {
-    if (!capture.burstGroupId) continue;
-    const sharpest = sharpestByBurst.get(capture.burstGroupId);
-    if (!sharpest || (capture.sharpness ?? 0) > (sharpest.sharpness ?? 0)) {
-      sharpestByBurst.set(capture.burstGroupId, capture);
-    }
-  }
-  return new Set([...sharpestByBurst.values()].map((capture) => capture.id));
-}
 
 /** Single shots start selected. Burst frames start unselected, and open on the sharpest. */
 export function useReviewSelection(captures: Capture[]) {

@@ -2,12 +2,11 @@ import { useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { AnalyzedFrame } from '@/application/documents/addPage';
+import { updateHold, type Hold, type HoldStatus } from '@/application/documents/autoCapture';
+import { INITIAL_OUTLINE, updateOutline } from '@/domain/documents/steadyOutline';
 import type { Quad } from '@/domain/geometry';
 import type { LumaImage } from '@/domain/still';
 import type { PageSignature } from '@/imaging/pageSignature';
-
-import { updateHold, type Hold, type HoldStatus } from './autoCapture';
-import { INITIAL_OUTLINE, updateOutline } from './steadyOutline';
 
 export type TrackingStatus = Exclude<HoldStatus, 'complete'> | 'found';
 

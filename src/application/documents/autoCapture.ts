@@ -1,7 +1,8 @@
-import type { AnalyzedFrame } from '@/application/documents/addPage';
 import type { Quad } from '@/domain/geometry';
 import { getMaximumCornerDistance, getPolygonArea } from '@/domain/quad';
 import { createPageSignature, isSamePage, type PageSignature } from '@/imaging/pageSignature';
+
+import type { AnalyzedFrame } from './addPage';
 
 export const HOLD_DURATION_MS = 800;
 /** As shares of the frame. */

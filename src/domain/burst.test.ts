@@ -1,4 +1,4 @@
-import { findSharpestIds } from './useReviewSelection';
+import { findSharpestIds } from './burst';
 
 test('each burst has one sharpest frame, and a single shot has none', () => {
   const captures = [

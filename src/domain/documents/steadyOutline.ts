@@ -1,5 +1,5 @@
-import { getDistance, type Quad } from '@/domain/geometry';
-import { getMaximumCornerDistance } from '@/domain/quad';
+import { getDistance, type Quad } from '../geometry';
+import { getMaximumCornerDistance } from '../quad';
 
 export interface OutlineState {
   /** What the viewfinder draws. */
