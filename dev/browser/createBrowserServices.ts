@@ -43,7 +43,7 @@ export async function createBrowserServices(scenario: Scenario): Promise<FakeSer
   const inlineWorker = createInlineImageWorker(createCpuImagingContext(fonts, fallbackFamilies));
   const imageWorker: ImageWorker = {
     ...inlineWorker,
-    // Jobs block the page, so it gets the chance to paint before each one.
+    // Jobs block the page, so each one first yields for a paint.
     run: (job, input) => waitForMs(0).then(() => inlineWorker.run(job, input)),
   };
   const environment = {

@@ -65,9 +65,9 @@ export function createFakeCameraSession(
           }),
         );
       await writeVideo();
-      let signalStop = () => {};
-      const finished = new Promise<void>((resolve) => (signalStop = resolve)).then(writeVideo);
-      return { finished, stop: async () => signalStop() };
+      let resolveStop = () => {};
+      const finished = new Promise<void>((resolve) => (resolveStop = resolve)).then(writeVideo);
+      return { finished, stop: async () => resolveStop() };
     },
     focus: async () => void (isLocked = false),
     lockExposureAndFocus: async () => void (isLocked = true),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { SHEET_NAMES } from './sampleSheets';
 
-/** `denied`: the permission prompt is declined. `blocked`: it was declined for good before. */
+/** `denied`: the permission prompt is declined. `blocked`: it was permanently declined before. */
 const PERMISSION_OUTCOMES = ['granted', 'prompt', 'denied', 'blocked'] as const;
 
 const createOutcome = <const Values extends readonly [string, ...string[]]>(values: Values) =>

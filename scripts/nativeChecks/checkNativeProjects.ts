@@ -21,10 +21,10 @@ async function generateProjects(outputDirectory: string): Promise<void> {
 
 /** Returns the package names that Expo's and React Native's autolinking select. */
 async function listLinkedModules(platform: Platform): Promise<string[]> {
-  const query = async (command: string, platformName: string) =>
+  const queryAutolinking = async (command: string, platformName: string) =>
     JSON.parse(await runExpoTool('autolinking', [command, '--platform', platformName, '--json']));
-  const expoResult = await query('resolve', platform === 'ios' ? 'apple' : platform);
-  const reactNativeResult = await query('react-native-config', platform);
+  const expoResult = await queryAutolinking('resolve', platform === 'ios' ? 'apple' : platform);
+  const reactNativeResult = await queryAutolinking('react-native-config', platform);
   return [
     ...expoResult.modules.map((module: { packageName: string }) => module.packageName),
     ...Object.keys(reactNativeResult.dependencies),

@@ -6,7 +6,7 @@ import type { WatermarkPreset } from '@/domain/watermarkPreset';
 
 import type { AppContext } from './appContext';
 
-/** The stored settings and presets, mirrored in memory so that the shutter can read them. */
+/** The stored settings and presets, cached in memory so that the shutter can read them. */
 export interface Preferences {
   settings: Settings;
   presets: WatermarkPreset[];
@@ -25,7 +25,7 @@ export function getAppliedPreset(preferences: Preferences): WatermarkPreset | nu
   return preferences.settings.watermarkOn ? getActivePreset(preferences) : null;
 }
 
-/** Commits `change`, then updates the mirror, which so never shows an unsaved value. */
+/** Commits `change`, then updates `context.preferences`, which therefore holds only stored values. */
 export async function changePreferences(
   context: AppContext,
   change: (transaction: Transaction) => Promise<unknown>,

@@ -24,7 +24,7 @@ const COMPARISON_SHIFTS = [0, -0.4, 0.4];
 const NOISE_LEVEL = 6;
 const MAX_RELATIVE_DIFFERENCE = 0.55;
 
-function interpolate(values: ArrayLike<number>, width: number, x: number, y: number): number {
+function sampleBilinear(values: ArrayLike<number>, width: number, x: number, y: number): number {
   const left = clamp(Math.floor(x), 0, width - 2);
   const top = clamp(Math.floor(y), 0, values.length / width - 2);
   const weightX = clamp(x - left, 0, 1);
@@ -69,7 +69,7 @@ function samplePage({ pixels, width, height }: LumaImage, quad: Quad): number[] 
   return positions.flatMap((pageY) =>
     positions.map((pageX) => {
       const { x, y } = projectPoint(homography, pageX, pageY);
-      return 1 + interpolate(pixels, width, x * width - 0.5, y * height - 0.5);
+      return 1 + sampleBilinear(pixels, width, x * width - 0.5, y * height - 0.5);
     }),
   );
 }
@@ -108,7 +108,7 @@ export function isSamePage(first: PageSignature, second: PageSignature): boolean
     return first.every((value, index) => {
       const column = index % GRID_SIDE;
       const row = (index - column) / GRID_SIDE;
-      sum += (value - interpolate(candidate, GRID_SIDE, column + shiftX, row + shiftY)) ** 2;
+      sum += (value - sampleBilinear(candidate, GRID_SIDE, column + shiftX, row + shiftY)) ** 2;
       return sum <= maximumSum;
     });
   };

@@ -7,12 +7,12 @@ function subscribeToAppState(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** iOS reports `inactive` behind a permission prompt or Control Centre; that is still in front. */
+/** iOS reports `inactive` behind a permission prompt or Control Centre; that counts as foreground. */
 export function useIsForeground(): boolean {
   return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
 }
 
-/** Whether this screen is focused and the app is in front. A camera runs only then. */
+/** Whether this screen is focused and the app is in the foreground. A camera runs only then. */
 export function useIsScreenVisible(): boolean {
   const isFocused = useIsFocused();
   return useIsForeground() && isFocused;

@@ -20,7 +20,7 @@ const UNSTAMPED_SCAN = Buffer.from(parseJpeg(CAMERA_BYTES).imageSegments.at(-1))
 
 const findDuplicates = (values) => values.filter((value, index) => values.indexOf(value) !== index);
 
-/** Lists each promise to the user that the stored data breaks after a clean relaunch. */
+/** Lists each invariant that the stored data violates after a clean relaunch. */
 async function listViolations({ services, ledger, getContext }) {
   const { database } = getContext();
   const { files } = services.fileStorage;

@@ -1,5 +1,5 @@
 // Each action records in `ledger` what the app has confirmed to the user, and what the user has
-// asked to delete. `expectNothingLost` holds the stored data to that.
+// asked to delete. `expectNothingLost` checks the stored data against it.
 import { createCaptureContext } from '@/application/capture/captureContext';
 import { decideCaptures } from '@/application/capture/decideCaptures';
 import { deleteCaptures } from '@/application/capture/deleteCaptures';

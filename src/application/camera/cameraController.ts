@@ -47,7 +47,7 @@ export function createCameraController(
   const controls = createStore(() => INITIAL_CAMERA_CONTROLS);
   let session: CameraSession | null = null;
   let motionBuffer: MotionBuffer | null = null;
-  let aborters = { stop: new AbortController(), cancel: new AbortController() };
+  let abortControllers = { stop: new AbortController(), cancel: new AbortController() };
   let countdownTimer: ReturnType<typeof setTimeout> | undefined;
   let sessionTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -90,15 +90,15 @@ export function createCameraController(
   };
 
   async function runOperation(operation: CameraOperation): Promise<void> {
-    aborters = { stop: new AbortController(), cancel: new AbortController() };
+    abortControllers = { stop: new AbortController(), cancel: new AbortController() };
     try {
       await OPERATIONS[operation]({
         context,
         session: requireSession(),
         state: state.getState(),
         controls,
-        stopSignal: aborters.stop.signal,
-        cancelSignal: aborters.cancel.signal,
+        stopSignal: abortControllers.stop.signal,
+        cancelSignal: abortControllers.cancel.signal,
         getMotionBuffer: () => motionBuffer,
         dispatch,
         notify: listener.onNotice,
@@ -107,7 +107,7 @@ export function createCameraController(
     } catch (error) {
       const code = getErrorCode(error);
       if (code !== 'cancelled') listener.onNotice({ type: 'captureFailed', error });
-      // Only a restart helps a camera that has stopped answering.
+      // A session that has timed out recovers only through a restart.
       if (code === 'timeout') failSession();
     }
     dispatch({ type: 'operationEnded' });
@@ -148,9 +148,9 @@ export function createCameraController(
       case 'startOperation':
         return runOperation(effect.operation);
       case 'stopOperation':
-        return aborters.stop.abort();
+        return abortControllers.stop.abort();
       case 'cancelOperation':
-        return aborters.cancel.abort();
+        return abortControllers.cancel.abort();
       case 'scheduleCountdownTick':
         countdownTimer = setTimeout(() => dispatch({ type: 'countdownTicked' }), COUNTDOWN_TICK_MS);
         return haptics.play('selection');

@@ -2,7 +2,7 @@ import type { NightOutcome } from '@/domain/night';
 
 import type { PortraitOutcome } from '../portrait/savePortrait';
 
-/** What the user must be told. The screen supplies the words. */
+/** An outcome to report to the user. The screen supplies the message. */
 export type CameraNotice =
   | { type: 'captureFailed' | 'saveFailed' | 'videoSaveFailed'; error: unknown }
   | { type: 'nightSaved'; outcome: NightOutcome }

@@ -114,9 +114,9 @@ async function runVideo(scope: OperationScope): Promise<void> {
   );
   scope.trackSave(recording.saved, 'videoSaveFailed');
   scope.dispatch({ type: 'recordingStarted', startMs: Date.now() });
-  const allowSleep = context.services.system.keepScreenAwake();
+  const releaseWakeLock = context.services.system.keepScreenAwake();
   await Promise.race([recording.stopped, waitForAbort(stopSignal).then(recording.stop)]);
-  allowSleep();
+  releaseWakeLock();
 }
 
 /** Each settles when the shutter is free again, and no camera call can keep it from settling. */

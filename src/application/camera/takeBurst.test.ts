@@ -13,17 +13,17 @@ async function startBurst(prepare = (context, session) => undefined) {
   context.services.environment.stillSize = { width: 48, height: 64 };
   const session = createFakeCameraSession(context.services.environment);
   prepare(context, session);
-  const aborter = new AbortController();
+  const abortController = new AbortController();
   const saves = [];
-  const request = { session, signal: aborter.signal, onFrame: (save) => saves.push(save) };
+  const request = { session, signal: abortController.signal, onFrame: (save) => saves.push(save) };
   const error = takeBurst(context, request).catch((cause) => cause);
-  return { context, aborter, saves, error };
+  return { context, abortController, saves, error };
 }
 
 test('a burst takes 10 frames a second, each with its own time', async () => {
-  const { aborter, saves } = await startBurst();
+  const { abortController, saves } = await startBurst();
   await jest.advanceTimersByTimeAsync(450);
-  aborter.abort();
+  abortController.abort();
   await jest.advanceTimersByTimeAsync(1000);
 
   const timesMs = (await Promise.all(saves)).map((frame) => Date.parse(frame.createdAt));

@@ -6,7 +6,7 @@ import type { CameraSession } from '@/services/Camera';
 import type { AppContext } from '../appContext';
 import { createCaptureContext } from '../capture/captureContext';
 import { isSaveQueueFull, requireCaptureCapacity, savePhoto } from '../capture/saveStill';
-import { captureFrameInTime } from './captureFrameInTime';
+import { captureFrameWithTimeout } from './captureFrameWithTimeout';
 
 export const MAX_BURST_FRAME_COUNT = 30;
 export const BURST_FRAME_INTERVAL_MS = 100;
@@ -34,7 +34,7 @@ export async function takeBurst(context: AppContext, request: BurstRequest): Pro
   for (let frameCount = 1; ; frameCount++) {
     const captureContext = { ...burstContext, time: getLocalTime() };
     const interval = waitForMs(frameIntervalMs);
-    const source = await captureFrameInTime(session);
+    const source = await captureFrameWithTimeout(session);
     onFrame(savePhoto(context, source, captureContext, { kind: 'burst_frame', burstGroupId }));
     if (frameCount === MAX_BURST_FRAME_COUNT) return;
 

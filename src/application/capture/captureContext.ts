@@ -9,7 +9,7 @@ import type { AppContext } from '../appContext';
 import { needsLocation } from '../location/locationAccess';
 import { getAppliedPreset } from '../preferences';
 
-/** What was true at the shutter. Later changes to the settings or the clock do not affect it. */
+/** A snapshot at the shutter time. Later changes to the settings or the clock do not affect it. */
 export interface CaptureContext {
   time: ZonedTime;
   mode: CaptureMode;

@@ -5,8 +5,8 @@ import { syncPhotoLibrary } from '../library/syncPhotoLibrary';
 import { unlinkCaptures } from './removeCaptures';
 
 /**
- * Applies a Review decision in one transaction. Captures that are no longer pending are left
- * alone, so repeating a decision changes nothing. The library copies follow in the background.
+ * Applies a Review decision in one transaction. Captures that are no longer pending are
+ * skipped, so repeating a decision changes nothing. The library copies follow in the background.
  */
 export async function decideCaptures(
   context: AppContext,

@@ -60,7 +60,7 @@ export function rotatePage(context: AppContext, reference: PageReference): Promi
   }));
 }
 
-/** Crops the page anew and recognizes it again, which discards edited text. */
+/** Crops the page to `quad` and recognizes it again, which discards edited text. */
 export function setPageCorners(context: AppContext, reference: PageReference, quad: Quad) {
   return changeGeometry(context, reference, () => ({ quad }));
 }

@@ -50,7 +50,7 @@ export async function importPages(
       path: `${directory}/${index}`,
     }));
     const result: ImportResult = { pages: [], errors: [] };
-    // The picker's copies can hold a location, so all of them move to where they are cleaned up.
+    // The picker's copies can hold a location, so all of them move to the temporary directory.
     await Promise.allSettled(images.map(({ uri, path }) => fileStorage.moveFromUri(uri, path)));
     await exportEachItem(images, options, (image) =>
       importImage(context, target, image).then(

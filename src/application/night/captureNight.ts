@@ -9,9 +9,14 @@ import type { AppContext } from '../appContext';
 import type { CaptureContext } from '../capture/captureContext';
 import { saveStill } from '../capture/saveStill';
 import { mergeNightFrames } from './mergeNightFrames';
-import { isAborted, takeNightFrames, type HoldRequest, type NightBurst } from './takeNightFrames';
+import {
+  isAborted,
+  takeNightFrames,
+  type NightFramesRequest,
+  type NightBurst,
+} from './takeNightFrames';
 
-export interface NightRequest extends HoldRequest {
+export interface NightRequest extends NightFramesRequest {
   captureContext: CaptureContext;
 }
 

@@ -16,11 +16,11 @@ import type { CameraSession } from '@/services/Camera';
 import type { MotionSample } from '@/services/MotionSensor';
 import type { Services } from '@/services/Services';
 
-import { captureFrameInTime } from '../camera/captureFrameInTime';
+import { captureFrameWithTimeout } from '../camera/captureFrameWithTimeout';
 
-export interface HoldRequest {
+export interface NightFramesRequest {
   session: CameraSession;
-  /** The user's own lock is in force, or the camera cannot lock. The lock is left as it is. */
+  /** The user's own lock is active, or the camera cannot lock. The lock is left as it is. */
   skipsLock?: boolean;
   /** Where exposure and focus are metered. The default is the centre. */
   focusPoint?: Point;
@@ -46,7 +46,7 @@ async function waitForLockChange(change: Promise<void>): Promise<void> {
   await Promise.allSettled([rejectAfterTimeout(change, LOCK_TIMEOUT_MS)]);
 }
 
-export function isAborted(request: HoldRequest): boolean {
+export function isAborted(request: NightFramesRequest): boolean {
   return Boolean(request.signal?.aborted || request.cancelSignal?.aborted);
 }
 
@@ -60,7 +60,7 @@ async function decodeFrame(services: NightServices, source: StillSource): Promis
 }
 
 async function streamFrames(
-  request: HoldRequest,
+  request: NightFramesRequest,
   onFrame: (source: StillSource) => void,
 ): Promise<void> {
   const startMs = performance.now();
@@ -71,7 +71,7 @@ async function streamFrames(
     if (isAborted(request)) {
       throw createAppError('cancelled', `The hold was aborted after ${frameCount} frames.`);
     }
-    onFrame(await captureFrameInTime(request.session));
+    onFrame(await captureFrameWithTimeout(request.session));
     request.onProgress?.(getHoldingProgress(frameCount + 1));
   }
 }
@@ -82,7 +82,7 @@ async function streamFrames(
  */
 export async function takeNightFrames(
   services: NightServices,
-  request: HoldRequest,
+  request: NightFramesRequest,
 ): Promise<NightBurst> {
   const { session, skipsLock, focusPoint = IMAGE_CENTER } = request;
   request.onProgress?.(getHoldingProgress(0));

@@ -55,7 +55,7 @@ export async function savePortrait(
   // reads `fields` after `render` has set the mode.
   const fields: Partial<Capture> = { mode: 'photo' };
 
-  const render = async (options: FinishOptions) => {
+  const renderStill = async (options: FinishOptions) => {
     try {
       const portrait = await renderPortrait(context, request, options);
       outcome = portrait ? 'blurred' : 'no_person';
@@ -70,6 +70,6 @@ export async function savePortrait(
   };
 
   const { captureContext } = request;
-  const capture = await saveStill(context, { captureContext, fields, render });
+  const capture = await saveStill(context, { captureContext, fields, render: renderStill });
   return { capture, outcome };
 }

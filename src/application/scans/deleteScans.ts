@@ -16,15 +16,15 @@ export function deleteAllScans(context: AppContext): Promise<void> {
   return writeScans(context, unlinkAllScans);
 }
 
-/** Removes the scans whose undo period an earlier launch did not see to its end. */
+/** Removes the scans that an earlier launch marked as deleted but did not remove. */
 export function purgeDeletedScans(context: AppContext): Promise<void> {
   return writeScans(context, (transaction) => unlinkMarkedScans(transaction));
 }
 
 export interface PendingDeletion {
-  /** Resolves to false if the scan was removed for good in the meantime. */
+  /** Resolves to false if the scan was permanently removed in the meantime. */
   undo(): Promise<boolean>;
-  /** Removes the scan for good, unless it was restored. */
+  /** Removes the scan permanently, unless it was restored. */
   commit(): Promise<void>;
 }
 

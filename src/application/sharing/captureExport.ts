@@ -7,7 +7,7 @@ import { replaceJpegMetadata } from '@/export/exif';
 import { createFileName } from '@/export/fileName';
 
 import type { AppContext } from '../appContext';
-import { exportVideoInTime, readVideoInfo } from '../video/exportClip';
+import { exportVideoWithTimeout, readVideoInfo } from '../video/exportClip';
 import { attributeError } from './exportErrors';
 import { exportEachItem, type ExportOptions } from './shareExport';
 
@@ -94,7 +94,7 @@ export async function writeWithoutLocation(
   const { durationMs } = await readVideoInfo(context, capture.localUri).catch((error) => {
     throw createAppError('missing_file', `${capture.localUri} is not a playable video: ${error}`);
   });
-  await exportVideoInTime(context, {
+  await exportVideoWithTimeout(context, {
     ranges: [{ uri, startMs: 0, endMs: durationMs }],
     overlayUri: null,
     location: null,

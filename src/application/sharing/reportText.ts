@@ -25,12 +25,12 @@ const STYLES = {
   footer: { fontSize: 8, fontWeight: 500, color: COLORS.secondary, marginTop: 0 },
 } satisfies Record<string, Omit<PanelParagraph, 'text'>>;
 
-function createParagraph(style: keyof typeof STYLES, text: string): PanelParagraph {
+function createPanelParagraph(style: keyof typeof STYLES, text: string): PanelParagraph {
   return { ...STYLES[style], text: collapseWhitespace(text) };
 }
 
 function createField(label: string, value: string | null | undefined): PanelParagraph[] {
-  return value ? [createParagraph('label', label), createParagraph('value', value)] : [];
+  return value ? [createPanelParagraph('label', label), createPanelParagraph('value', value)] : [];
 }
 
 /** Returns `Mon 11 Jan 2027, 08:02 to 16:40` for `captures`, which are oldest first. */
@@ -44,7 +44,7 @@ export function formatReportPeriod(captures: Capture[]): string {
 
 export function createHeadingText(captures: Capture[]): PanelParagraph[] {
   const summary = `${formatCount(captures.length, 'check-in')} · ${formatReportPeriod(captures)}`;
-  return [createParagraph('title', REPORT_TITLE), createParagraph('detail', summary)];
+  return [createPanelParagraph('title', REPORT_TITLE), createPanelParagraph('detail', summary)];
 }
 
 export function createCaptionText(
@@ -57,9 +57,9 @@ export function createCaptionText(
   const duration = capture.kind === 'video' ? ` (${formatDuration(capture.durationMs ?? 0)})` : '';
   const heading = `${position.index + 1} of ${position.count} · ${formatCaptureType(capture)}`;
   return [
-    createParagraph('kicker', heading + duration),
-    createParagraph('time', formatTime(time, 'HH:mm:ss')),
-    createParagraph('detail', `${formatTime(time, DATE_PATTERN)} · ${utcOffset}`),
+    createPanelParagraph('kicker', heading + duration),
+    createPanelParagraph('time', formatTime(time, 'HH:mm:ss')),
+    createPanelParagraph('detail', `${formatTime(time, DATE_PATTERN)} · ${utcOffset}`),
     ...createField('Stamped time', capture.isEdit ? capture.watermarkText?.time : null),
     ...createField('Place', capture.watermarkText?.place),
     ...createField('Note', capture.watermarkText?.note),
@@ -68,5 +68,5 @@ export function createCaptionText(
 }
 
 export function createFooterText(period: string, pageNumber: number): PanelParagraph[] {
-  return [createParagraph('footer', `Page ${pageNumber} · ${REPORT_TITLE} · ${period}`)];
+  return [createPanelParagraph('footer', `Page ${pageNumber} · ${REPORT_TITLE} · ${period}`)];
 }

@@ -33,8 +33,8 @@ export async function shareExport(
   const outputDirectory = await context.mediaStore.createTemporaryDirectory();
   try {
     // The system suspends the app when the screen locks.
-    const releaseScreen = system.keepScreenAwake();
-    const files = await writeFiles(outputDirectory).finally(releaseScreen);
+    const releaseWakeLock = system.keepScreenAwake();
+    const files = await writeFiles(outputDirectory).finally(releaseWakeLock);
     throwIfAborted(options.signal);
     options.onPrepared?.();
     await sharing.shareFiles(

@@ -8,7 +8,7 @@ import type { VideoExportRequest, VideoInfo } from '@/services/VideoExporter';
 import type { AppContext } from '../appContext';
 
 export const VIDEO_CALL_TIMEOUT_MS = 15_000;
-/** An export that runs this many times slower than playback is taken to be stuck. */
+/** An export that runs this many times slower than playback times out. */
 const MAX_EXPORT_SLOWDOWN = 10;
 
 export function readVideoInfo({ services }: AppContext, path: string): Promise<VideoInfo> {
@@ -16,8 +16,11 @@ export function readVideoInfo({ services }: AppContext, path: string): Promise<V
   return rejectAfterTimeout(info, VIDEO_CALL_TIMEOUT_MS);
 }
 
-/** @throws `timeout` when the native export is stuck. */
-export function exportVideoInTime(context: AppContext, request: VideoExportRequest): Promise<void> {
+/** @throws `timeout` when the native export exceeds `MAX_EXPORT_SLOWDOWN`. */
+export function exportVideoWithTimeout(
+  context: AppContext,
+  request: VideoExportRequest,
+): Promise<void> {
   return rejectAfterTimeout(
     context.services.videoExporter.exportVideo(request),
     VIDEO_CALL_TIMEOUT_MS + MAX_EXPORT_SLOWDOWN * getClipDurationMs(request.ranges),
@@ -39,7 +42,7 @@ export async function exportClip(
     const overlay = await imageWorker.run(renderVideoOverlay, { size, watermark: stamp.watermark });
     await fileStorage.writeBytes(overlayPath, overlay);
   }
-  await exportVideoInTime(context, {
+  await exportVideoWithTimeout(context, {
     ranges: ranges.map(({ path, ...range }) => ({ ...range, uri: fileStorage.getUri(path) })),
     overlayUri: stamp.watermark ? fileStorage.getUri(overlayPath) : null,
     location: stamp.coordinates,

@@ -6,7 +6,7 @@ import { startRecorder, type Recorder } from './startRecorder';
 
 /** How long a shutter time can lie in the past when its still arrives from the camera. */
 const MAX_SHUTTER_LAG_MS = 3000;
-/** A segment that ends sooner, unasked, means that the camera is gone. */
+/** A segment that ends in under half of this duration means that the session has closed. */
 const MIN_SEGMENT_MS = 500;
 
 export interface RecordedSegment {
@@ -28,10 +28,10 @@ interface Reservation {
   startEpochMs: number;
   endEpochMs: number;
   /** Null once its segments are closed. */
-  signalClosed: (() => void) | null;
+  resolveClosed: (() => void) | null;
 }
 
-const overlaps = (segment: RecordedSegment, reservation: Reservation) =>
+const overlapsReservation = (segment: RecordedSegment, reservation: Reservation) =>
   segment.endEpochMs > reservation.startEpochMs && segment.startEpochMs < reservation.endEpochMs;
 
 /** Records consecutive silent segments to a temporary directory, and deletes the unused ones. */
@@ -48,7 +48,7 @@ export function startSegmentRecorder(context: AppContext, session: CameraSession
     clearTimeout(rotationTimer);
     if (!current) return;
     const waitingEnds = [...reservations].flatMap((item) =>
-      item.signalClosed ? [item.endEpochMs] : [],
+      item.resolveClosed ? [item.endEpochMs] : [],
     );
     const endEpochMs =
       waitingEnds.length > 0
@@ -62,8 +62,8 @@ export function startSegmentRecorder(context: AppContext, session: CameraSession
   function closeReservations(untilEpochMs: number): void {
     for (const reservation of reservations) {
       if (reservation.endEpochMs > untilEpochMs) continue;
-      reservation.signalClosed?.();
-      reservation.signalClosed = null;
+      reservation.resolveClosed?.();
+      reservation.resolveClosed = null;
     }
   }
 
@@ -71,7 +71,7 @@ export function startSegmentRecorder(context: AppContext, session: CameraSession
     const oldestUsefulEpochMs = Date.now() - MOTION_MARGIN_MS - MAX_SHUTTER_LAG_MS;
     const isNeeded = (segment: RecordedSegment) =>
       (!hasEnded && segment.endEpochMs > oldestUsefulEpochMs) ||
-      [...reservations].some((reservation) => overlaps(segment, reservation));
+      [...reservations].some((reservation) => overlapsReservation(segment, reservation));
     const unusedSegments = segments.filter((segment) => !isNeeded(segment));
     segments = segments.filter(isNeeded);
     await Promise.allSettled(
@@ -115,17 +115,17 @@ export function startSegmentRecorder(context: AppContext, session: CameraSession
       const reservation: Reservation = {
         startEpochMs: shutterEpochMs - MOTION_MARGIN_MS,
         endEpochMs: shutterEpochMs + MOTION_MARGIN_MS,
-        signalClosed: null,
+        resolveClosed: null,
       };
       reservations.add(reservation);
       try {
         if (!hasEnded) {
           await new Promise<void>((resolve) => {
-            reservation.signalClosed = resolve;
+            reservation.resolveClosed = resolve;
             scheduleRotation();
           });
         }
-        return await body(segments.filter((segment) => overlaps(segment, reservation)));
+        return await body(segments.filter((segment) => overlapsReservation(segment, reservation)));
       } finally {
         reservations.delete(reservation);
         await removeUnusedSegments();

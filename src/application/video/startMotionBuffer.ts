@@ -31,7 +31,7 @@ async function readPlayableSegments(
   return results.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []));
 }
 
-/** Moves the clip into place and updates the row, unless the capture was deleted meanwhile. */
+/** Moves the clip to its final path and updates the row, unless the capture was deleted meanwhile. */
 async function attachClip(
   context: AppContext,
   capture: Capture,
@@ -90,7 +90,7 @@ async function queueForLibrary(context: AppContext, id: string): Promise<void> {
   void syncPhotoLibrary(context, { mayPrompt: true });
 }
 
-/** Keeps the last moments of the viewfinder on hand. The still is saved before its clip exists. */
+/** Buffers the latest seconds of video. The still is saved before its clip exists. */
 export function startMotionBuffer(context: AppContext, session: CameraSession): MotionBuffer {
   const recorder = startSegmentRecorder(context, session);
   return {

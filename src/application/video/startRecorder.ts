@@ -23,14 +23,14 @@ export async function startRecorder(
     throw error;
   });
 
-  let signalStopped = () => {};
+  let resolveStopped = () => {};
   let stopping: Promise<void> | undefined;
-  const stopped = new Promise<void>((resolve) => (signalStopped = resolve));
-  recording.finished.then(signalStopped, signalStopped);
+  const stopped = new Promise<void>((resolve) => (resolveStopped = resolve));
+  recording.finished.then(resolveStopped, resolveStopped);
 
   async function stopRecording(): Promise<void> {
     const closing = Promise.allSettled([recording.stop(), recording.finished]);
-    await rejectAfterTimeout(closing, VIDEO_CALL_TIMEOUT_MS).then(signalStopped, signalStopped);
+    await rejectAfterTimeout(closing, VIDEO_CALL_TIMEOUT_MS).then(resolveStopped, resolveStopped);
   }
 
   return { stopped, stop: () => (stopping ??= stopRecording()) };

@@ -20,7 +20,7 @@ export interface VideoRecording extends Recorder {
   saved: Promise<Capture>;
 }
 
-/** The export writes a second copy, so the recording stops while there is still room for it. */
+/** The export writes a second copy, so the recording stops while that copy still fits. */
 function stopWhenStorageIsLow(context: AppContext, recorder: Recorder, path: string): void {
   const { fileStorage } = context.services;
   const checkStorage = async () => {

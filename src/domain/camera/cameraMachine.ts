@@ -2,7 +2,7 @@ import type { CaptureMode } from '../capture';
 import {
   canStartCapture,
   isOperationRunning,
-  isResting,
+  isIdleOrInterrupted,
   isSessionUsable,
   type CameraEffect,
   type CameraEvent,
@@ -98,7 +98,7 @@ function applyEvent(state: CameraState, event: CameraEvent): CameraTransition {
     case 'modeSelected':
       return selectMode(state, event.mode);
     case 'positionToggled':
-      if (!isResting(phase)) return unchanged;
+      if (!isIdleOrInterrupted(phase)) return unchanged;
       return changeState(state, {
         position: state.position === 'back' ? 'front' : 'back',
         lockPoint: null,

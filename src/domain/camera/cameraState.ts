@@ -151,7 +151,7 @@ export function isOperationRunning({ type }: CameraPhase): boolean {
   return type === 'capturing' || type === 'burst' || type === 'recording';
 }
 
-export function isResting({ type }: CameraPhase): boolean {
+export function isIdleOrInterrupted({ type }: CameraPhase): boolean {
   return type === 'idle' || type === 'interrupted';
 }
 

@@ -23,7 +23,7 @@ export const TYPE_LABELS: Record<PayloadType, string> = {
   text: 'Text',
 };
 
-/** Line breaks, tabs and the joiners and tags that emoji and Persian need are left alone. */
+/** Line breaks, tabs and the joiners and tags that emoji and Persian need are not matched. */
 const INVISIBLE_CHARACTERS =
   /(?![\n\t\u200C\u200D\u{E0020}-\u{E007F}])[\p{Cc}\p{Cf}\p{Zl}\p{Zp}]/gu;
 

@@ -4,7 +4,7 @@ import { getRowText, type TextRow } from './readingOrder';
 import type { TextSpan } from './textBoxes';
 
 /** The lines of the user's text that go where `row` was recognized. */
-interface Placement {
+interface LineAssignment {
   row: TextRow;
   lines: string[];
 }
@@ -65,8 +65,8 @@ function divideWords(text: string, weights: number[]): string[] {
   return parts.map((words) => words.join(' '));
 }
 
-/** Puts changed `lines` on the `rows` that they replace, skipping rows that were only deleted. */
-function placeChangedLines(lines: string[], rows: TextRow[]): Placement[] {
+/** Assigns changed `lines` to the `rows` that they replace, skipping rows that were only deleted. */
+function assignChangedLines(lines: string[], rows: TextRow[]): LineAssignment[] {
   const text = lines.join(' ');
   const words = new Set(text.split(' '));
   const relatedRows = rows.filter((row) => {
@@ -79,22 +79,23 @@ function placeChangedLines(lines: string[], rows: TextRow[]): Placement[] {
   return targetRows.map((row, index) => ({ row, lines: [parts[index]].filter(Boolean) }));
 }
 
-function placeLines(lines: string[], rows: TextRow[]): Placement[] {
+function assignLines(lines: string[], rows: TextRow[]): LineAssignment[] {
   const rowIndexes = matchLines(lines, rows);
   const usedRowIndexes = new Set(rowIndexes);
-  const placements: Placement[] = [];
+  const assignments: LineAssignment[] = [];
   let pendingLines: string[] = [];
   let nextRowIndex = 0;
 
-  function placePendingLines(): void {
+  function assignPendingLines(): void {
     if (pendingLines.length === 0) return;
     const freeRows: TextRow[] = [];
     while (nextRowIndex < rows.length && !usedRowIndexes.has(nextRowIndex)) {
       usedRowIndexes.add(nextRowIndex);
       freeRows.push(rows[nextRowIndex++]);
     }
-    if (freeRows.length > 0) placements.push(...placeChangedLines(pendingLines, freeRows));
-    else if (placements.length > 0) placements[placements.length - 1].lines.push(...pendingLines);
+    if (freeRows.length > 0) assignments.push(...assignChangedLines(pendingLines, freeRows));
+    else if (assignments.length > 0)
+      assignments[assignments.length - 1].lines.push(...pendingLines);
     else return;
     pendingLines = [];
   }
@@ -102,14 +103,14 @@ function placeLines(lines: string[], rows: TextRow[]): Placement[] {
   lines.forEach((line, lineIndex) => {
     const rowIndex = rowIndexes[lineIndex];
     if (rowIndex === -1) return void pendingLines.push(line);
-    placePendingLines();
+    assignPendingLines();
     // Lines that were added above the first row are still pending, and share that row.
-    placements.push({ row: rows[rowIndex], lines: [...pendingLines, line] });
+    assignments.push({ row: rows[rowIndex], lines: [...pendingLines, line] });
     pendingLines = [];
     nextRowIndex = rowIndex + 1;
   });
-  placePendingLines();
-  return placements.length > 0 ? placements : [{ row: BLANK_PAGE_ROW, lines }];
+  assignPendingLines();
+  return assignments.length > 0 ? assignments : [{ row: BLANK_PAGE_ROW, lines }];
 }
 
 function getRowFrame({ spans }: TextRow): Rect {
@@ -125,7 +126,7 @@ function wrapLine(line: string, rowLength: number): string[] {
   return divideWords(line, Array(lineCount).fill(1)).filter(Boolean);
 }
 
-function layOutPlacement({ row, lines }: Placement): TextSpan[] {
+function layOutAssignment({ row, lines }: LineAssignment): TextSpan[] {
   const rowText = getRowText(row);
   if (lines.length === 1 && lines[0] === rowText) return row.spans;
   const frame = getRowFrame(row);
@@ -145,5 +146,5 @@ function layOutPlacement({ row, lines }: Placement): TextSpan[] {
  */
 export function createTextLayer(text: string, rows: TextRow[]): TextSpan[] {
   const lines = text.split('\n').map(collapseWhitespace).filter(Boolean);
-  return placeLines(restoreLineBreaks(lines, rows), rows).flatMap(layOutPlacement);
+  return assignLines(restoreLineBreaks(lines, rows), rows).flatMap(layOutAssignment);
 }

@@ -5,7 +5,7 @@ import type { ByteSink } from '../byteSink';
 import { joinColorProfile, parseJpeg } from '../jpeg';
 import { createObjectWriter, type ObjectWriter } from './objectWriter';
 import { formatNumbers, formatTextString } from './syntax';
-import { createTextLayer, type PdfTextLine } from './textLayer';
+import { createTextLayerWriter, type PdfTextLine } from './textLayer';
 
 export type { PdfTextLine };
 
@@ -66,7 +66,7 @@ async function writeImage(objects: ObjectWriter, bytes: Uint8Array): Promise<str
 export function createPdfWriter(sink: ByteSink, { title }: { title: string }): PdfWriter {
   const objects = createObjectWriter(sink);
   const pageTree = objects.reserveReference();
-  const textLayer = createTextLayer(objects);
+  const textLayer = createTextLayerWriter(objects);
   const pages: string[] = [];
 
   return {

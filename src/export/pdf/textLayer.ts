@@ -12,7 +12,7 @@ export interface PdfTextLine {
   rect: Rect;
 }
 
-export interface TextLayer {
+export interface TextLayerWriter {
   /** The entry for a page's resource dictionary. */
   fontResource: string;
   createOperators(line: PdfTextLine, pageHeight: number): string;
@@ -76,7 +76,7 @@ async function writeCidFont(objects: ObjectWriter, characterCount: number): Prom
 }
 
 /** Numbers characters as they first appear, so those beyond 16 bits need no special case. */
-export function createTextLayer(objects: ObjectWriter): TextLayer {
+export function createTextLayerWriter(objects: ObjectWriter): TextLayerWriter {
   const fontReference = objects.reserveReference();
   const characterIds = new Map<string, number>();
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/IconButton';
-import { isResting } from '@/domain/camera/cameraState';
+import { isIdleOrInterrupted } from '@/domain/camera/cameraState';
 import { spacing, TOUCH_TARGET } from '@/theme';
 
 import { GalleryButton } from './GalleryButton';
@@ -11,7 +11,7 @@ import { ModeStrip } from './ModeStrip';
 import { RotatingView } from './RotatingView';
 import { Shutter } from './Shutter';
 import {
-  selectIsEngaged,
+  selectIsLongCapture,
   useCameraController,
   useCameraControls,
   useCameraState,
@@ -23,7 +23,7 @@ function SideButtons({ zoom }: { zoom: SharedValue<number> }) {
   const canSwitchPosition = useCameraControls((values) => values.capabilities?.canSwitchPosition);
 
   // Both would take the camera from a still that is being exposed.
-  const isCameraFree = () => isResting(controller.state.getState().phase);
+  const isCameraFree = () => isIdleOrInterrupted(controller.state.getState().phase);
   const openScanner = () => {
     if (isCameraFree()) router.navigate('/scanner');
   };
@@ -52,21 +52,23 @@ function SideButtons({ zoom }: { zoom: SharedValue<number> }) {
 
 /** The rows keep their heights while their controls are put away, so the viewfinder never moves. */
 export function BottomControls({ zoom }: { zoom: SharedValue<number> }) {
-  const isEngaged = useCameraState(selectIsEngaged);
+  const isLongCapture = useCameraState(selectIsLongCapture);
   const isSaving = useCameraState((state) => state.runningSaveCount > 0);
   return (
     <View style={styles.controls}>
-      <View style={styles.row}>{!isEngaged && <ModeStrip />}</View>
+      <View style={styles.row}>{!isLongCapture && <ModeStrip />}</View>
       <View style={styles.shutterRow}>
         <View style={styles.side}>
-          {!isEngaged && (
+          {!isLongCapture && (
             <RotatingView>
               <GalleryButton isSaving={isSaving} />
             </RotatingView>
           )}
         </View>
         <Shutter />
-        <View style={[styles.side, styles.end]}>{!isEngaged && <SideButtons zoom={zoom} />}</View>
+        <View style={[styles.side, styles.end]}>
+          {!isLongCapture && <SideButtons zoom={zoom} />}
+        </View>
       </View>
     </View>
   );

@@ -6,7 +6,7 @@ import { CameraGate } from '@/components/CameraGate';
 import { NoteSheet } from '@/components/NoteSheet';
 import { Screen } from '@/components/Screen';
 import { useBackButton } from '@/components/useBackButton';
-import { isResting } from '@/domain/camera/cameraState';
+import { isIdleOrInterrupted } from '@/domain/camera/cameraState';
 import type { InterfaceRotation } from '@/services/Camera';
 
 import { BottomControls } from './BottomControls';
@@ -17,7 +17,7 @@ import { TopBar } from './TopBar';
 import { useBriefLabel } from './useBriefLabel';
 import {
   CameraControllerContext,
-  selectIsEngaged,
+  selectIsLongCapture,
   useCameraController,
   useCameraControls,
   useCameraState,
@@ -27,16 +27,16 @@ import {
 function CameraLayout() {
   const { dispatch } = useCameraController();
   const isNoteSheetOpen = useCameraState((state) => state.isNoteSheetOpen);
-  const isEngaged = useCameraState((state) => state.isVisible && selectIsEngaged(state));
+  const isLongCapture = useCameraState((state) => state.isVisible && selectIsLongCapture(state));
   const isPortraitAtRest = useCameraState(
-    (state) => state.mode === 'portrait' && isResting(state.phase),
+    (state) => state.mode === 'portrait' && isIdleOrInterrupted(state.phase),
   );
   const isPortraitAvailable = useCameraControls((controls) => controls.isPortraitAvailable);
   const zoom = useSharedValue(1);
   const [rotation, setRotation] = useState<InterfaceRotation>(0);
   const [briefLabel, showBriefLabel] = useBriefLabel();
   const [isProPanelOpen, setIsProPanelOpen] = useState(true);
-  useBackButton(isEngaged, () => dispatch({ type: 'cancelRequested' }));
+  useBackButton(isLongCapture, () => dispatch({ type: 'cancelRequested' }));
 
   useEffect(() => {
     if (isPortraitAtRest && !isPortraitAvailable) dispatch({ type: 'modeSelected', mode: 'photo' });

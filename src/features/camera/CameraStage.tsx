@@ -20,7 +20,7 @@ import { ProPanel } from './ProPanel';
 import { ShutterFlash } from './ShutterFlash';
 import { StatusPills } from './StatusPills';
 import {
-  selectIsEngaged,
+  selectIsLongCapture,
   useAppliedProSettings,
   useCameraController,
   useCameraControls,
@@ -83,7 +83,7 @@ export function CameraStage(props: CameraStageProps) {
   const hasFailed = useCameraState((state) => state.sessionStatus === 'failed');
   const isVideo = useCameraState((state) => state.setup.configuration.type === 'video');
   const isProModeAtRest = useCameraState(
-    (state) => state.mode === 'pro' && !selectIsEngaged(state),
+    (state) => state.mode === 'pro' && !selectIsLongCapture(state),
   );
   const capabilities = useCameraControls((controls) => controls.capabilities);
   const [stageSize, handleLayout] = useLayoutSize();

@@ -3,7 +3,11 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { ShutterButton } from '@/components/ShutterButton';
 import { Text } from '@/components/Text';
-import { canStartCapture, isResting, type CameraPhase } from '@/domain/camera/cameraState';
+import {
+  canStartCapture,
+  isIdleOrInterrupted,
+  type CameraPhase,
+} from '@/domain/camera/cameraState';
 import type { CaptureMode } from '@/domain/capture';
 import { useSettings } from '@/store/usePreferences';
 import { fixedColors, spacing } from '@/theme';
@@ -52,7 +56,7 @@ export function Shutter() {
   return (
     <ShutterButton
       label={STOP_LABELS[phase.type] ?? START_LABELS[mode]}
-      disabled={isResting(phase) ? !canStart : isTakingNightPhoto}
+      disabled={isIdleOrInterrupted(phase) ? !canStart : isTakingNightPhoto}
       onPress={() => dispatch({ type: 'shutterPressed', timerSeconds })}
       {...(mode === 'photo' && {
         delayLongPress: BURST_DELAY_MS,

@@ -10,7 +10,7 @@ import { formatDuration } from '@/domain/time';
 import { usePreferences } from '@/store/usePreferences';
 import { spacing, TOUCH_TARGET } from '@/theme';
 
-import { selectIsEngaged, useCameraController, useCameraState } from './useCamera';
+import { selectIsLongCapture, useCameraController, useCameraState } from './useCamera';
 
 const ELAPSED_TIME_INTERVAL_MS = 200;
 
@@ -54,7 +54,7 @@ function selectIsProcessing(state: CameraState): boolean {
 /** The column of short statuses at the top of the viewfinder. */
 export function StatusPills({ briefLabel }: { briefLabel: string | null }) {
   const phase = useCameraState((state) => state.phase);
-  const isEngaged = useCameraState(selectIsEngaged);
+  const isLongCapture = useCameraState(selectIsLongCapture);
   const isLocked = useCameraState((state) => state.lockPoint !== null);
   const isPaused = useCameraState((state) => state.isSystemInterrupted);
   const isSilent = useCameraState(
@@ -65,7 +65,7 @@ export function StatusPills({ briefLabel }: { briefLabel: string | null }) {
 
   return (
     <View style={styles.column}>
-      {preset && !isEngaged && <NoteButton note={preset.customText} />}
+      {preset && !isLongCapture && <NoteButton note={preset.customText} />}
       <View style={styles.statuses}>
         {phase.type === 'recording' && <ElapsedTime startMs={phase.startMs} />}
         {phase.type === 'burst' && (

@@ -10,7 +10,7 @@ import { darkColors, radius, spacing } from '@/theme';
 
 import { RotatingView } from './RotatingView';
 import {
-  selectIsEngaged,
+  selectIsLongCapture,
   useCameraController,
   useCameraControls,
   useCameraState,
@@ -104,7 +104,7 @@ export function TopBar({ onChange }: TopBarProps) {
   const updateSettings = useUpdateSettings();
   const isPhotoMode = useCameraState((state) => state.mode === 'photo');
   const isMotionOn = useCameraState((state) => state.isMotionOn);
-  const isEngaged = useCameraState(selectIsEngaged);
+  const isLongCapture = useCameraState(selectIsLongCapture);
 
   return (
     <View style={styles.bar}>
@@ -114,7 +114,7 @@ export function TopBar({ onChange }: TopBarProps) {
         icon="timer-outline"
         badge={timerSeconds > 0 ? String(timerSeconds) : undefined}
         isOn={timerSeconds > 0}
-        disabled={isEngaged}
+        disabled={isLongCapture}
         onPress={() => {
           void updateSettings({ timerSeconds: NEXT_TIMER_SECONDS[timerSeconds] });
           onChange(formatTimerLabel(NEXT_TIMER_SECONDS[timerSeconds]));
@@ -138,7 +138,7 @@ export function TopBar({ onChange }: TopBarProps) {
         label="Motion photo"
         icon="radio-button-on"
         isOn={isMotionOn && isPhotoMode}
-        disabled={isEngaged || !isPhotoMode}
+        disabled={isLongCapture || !isPhotoMode}
         onToggle={(isOn) => dispatch({ type: 'motionSelected', isOn })}
         onChange={onChange}
       />
@@ -146,7 +146,7 @@ export function TopBar({ onChange }: TopBarProps) {
         label="Watermark"
         icon="pricetag-outline"
         isOn={watermarkOn}
-        disabled={isEngaged}
+        disabled={isLongCapture}
         onToggle={(isOn) => updateSettings({ watermarkOn: isOn })}
         onChange={onChange}
         onLongPress={openWatermarkSetup}
@@ -156,7 +156,7 @@ export function TopBar({ onChange }: TopBarProps) {
       <BarButton
         label="Settings"
         icon="settings-outline"
-        disabled={isEngaged}
+        disabled={isLongCapture}
         onPress={() => router.navigate('/settings')}
       />
     </View>

@@ -8,7 +8,7 @@ import {
   type CameraController,
 } from '@/application/camera/cameraController';
 import { getAppliedProSettings, type CameraControls } from '@/application/camera/cameraControls';
-import { isResting, type CameraState } from '@/domain/camera/cameraState';
+import { isIdleOrInterrupted, type CameraState } from '@/domain/camera/cameraState';
 import type { ProSettings } from '@/domain/capture';
 import { useAppContext } from '@/store/AppContextProvider';
 import { useSettings } from '@/store/usePreferences';
@@ -38,12 +38,12 @@ export function useAppliedProSettings(): ProSettings {
   return useCameraControls(useShallow(getAppliedProSettings));
 }
 
-/** Whether a capture takes long enough to put the other controls away. A single still does not. */
-export function selectIsEngaged({ phase, mode }: CameraState): boolean {
-  return phase.type === 'capturing' ? mode === 'night' : !isResting(phase);
+/** Whether a countdown, burst, recording or Night capture runs, which hides the other controls. */
+export function selectIsLongCapture({ phase, mode }: CameraState): boolean {
+  return phase.type === 'capturing' ? mode === 'night' : !isIdleOrInterrupted(phase);
 }
 
-/** Creates the screen's controller, and keeps it in step with the settings. */
+/** Creates the screen's controller, and synchronizes it with the settings. */
 export function useNewCameraController(): CameraController {
   const context = useAppContext();
   const { camera, system } = context.services;

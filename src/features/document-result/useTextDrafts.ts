@@ -23,7 +23,7 @@ export interface TextDrafts {
   saveDrafts(): Promise<void>;
 }
 
-/** Holds typed text, and stores it while typing, on leaving and when the app leaves the front. */
+/** Holds typed text, and stores it while typing, on leaving and on each change of the app state. */
 export function useTextDrafts(): TextDrafts {
   const context = useAppContext();
   const [drafts, setDrafts] = useState<Record<string, Draft>>({});
@@ -40,9 +40,9 @@ export function useTextDrafts(): TextDrafts {
     }
   }
 
-  const autosave = () =>
+  const autosaveDrafts = () =>
     saveDrafts().catch((error) => showErrorToast(error, 'Your changes couldn’t be saved.'));
-  const handleLeave = useEffectEvent(autosave);
+  const handleLeave = useEffectEvent(autosaveDrafts);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => handleLeave());
     return () => {
@@ -65,7 +65,7 @@ export function useTextDrafts(): TextDrafts {
       const draft = { page, text };
       setDrafts((previous) => ({ ...previous, [page.id]: draft }));
       unsavedDraftsRef.current.set(page.id, draft);
-      timerRef.current = timerRef.current ?? setTimeout(autosave, AUTOSAVE_INTERVAL_MS);
+      timerRef.current = timerRef.current ?? setTimeout(autosaveDrafts, AUTOSAVE_INTERVAL_MS);
     },
     saveDrafts,
   };

@@ -21,7 +21,7 @@ const PARAMETER_COUNT = 8;
 /** The error in pixels at which a sample loses most of its weight, for each iteration. */
 const OUTLIER_SCALES = [8, 4, 2, 1, 0.5, 0.3, 0.3];
 
-/** Pulls each parameter towards its last value, so that one without evidence stays put. */
+/** Pulls each parameter towards its last value, so that an unconstrained one does not change. */
 const DAMPING = 1e-4;
 
 export function getCameraFlow(motion: CameraMotion, { x, y }: Point): Point {

@@ -17,7 +17,7 @@ const REGION_COUNT_ON_LONGER_SIDE = 20;
 const HALF_WEIGHT_TEXTURE = 24;
 
 /**
- * Returns the most textured tile of each region, so that a detailed subject cannot outvote the
+ * Returns the most textured tile of each region, so that a detailed subject cannot outweigh the
  * background. Border tiles are left out, because their content can leave the frame.
  */
 export function selectTexturedTiles(texturePixels: Uint8Array, grid: Size): TexturedTile[] {

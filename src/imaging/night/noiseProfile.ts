@@ -5,10 +5,10 @@ import { getMedian } from '../statistics';
 /** The profile has one pixel per brightness bin, spaced evenly in the square root of brightness. */
 export const BIN_COUNT = 12;
 
-const MINIMUM_BIN_SAMPLE_COUNT = 12;
+const MIN_BIN_SAMPLE_COUNT = 12;
 
 /** The code of a half-level difference, which rounding to 8 bits alone produces. */
-const MINIMUM_NOISE_CODE = 11;
+const MIN_NOISE_CODE = 11;
 
 /**
  * A frame's difference from itself, shifted, holds all its noise. It bounds the estimate when the
@@ -16,7 +16,7 @@ const MINIMUM_NOISE_CODE = 11;
  */
 const SELF_DIFFERENCE_FACTOR = 1.15;
 
-/** Returns the indices of the sample points in each bin. A sparse bin borrows from its neighbours. */
+/** Returns the indices of the sample points in each bin. A sparse bin includes its neighbours. */
 function groupPointsByBrightness(pixels: Uint8Array, pointCount: number): number[][] {
   const bins = Array.from({ length: BIN_COUNT }, (): number[] => []);
   for (let point = 0; point < pointCount; point++) {
@@ -24,7 +24,7 @@ function groupPointsByBrightness(pixels: Uint8Array, pointCount: number): number
   }
   return bins.map((bin, index) => {
     let points = bin;
-    for (let radius = 1; points.length < MINIMUM_BIN_SAMPLE_COUNT && radius < BIN_COUNT; radius++) {
+    for (let radius = 1; points.length < MIN_BIN_SAMPLE_COUNT && radius < BIN_COUNT; radius++) {
       points = points.concat(bins[index - radius] ?? [], bins[index + radius] ?? []);
     }
     return points;
@@ -48,7 +48,7 @@ export function computeNoiseProfile(pixels: Uint8Array, pointCount: number): Uin
       // Blur and motion only raise a frame's median, so a low rank ignores them.
       const temporal = frameMedians.sort((a, b) => a - b)[Math.floor(frameMedians.length / 3)];
       const spatial = getBlockMedian(1) * SELF_DIFFERENCE_FACTOR;
-      profile[bin * 4 + channel] = Math.max(MINIMUM_NOISE_CODE, Math.min(temporal, spatial));
+      profile[bin * 4 + channel] = Math.max(MIN_NOISE_CODE, Math.min(temporal, spatial));
     }
   });
   return profile;

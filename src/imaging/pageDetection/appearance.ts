@@ -46,6 +46,7 @@ export interface Appearance {
 }
 
 const GRID_SIDE = 7;
+/** The number of evenly spaced sample positions along a side. */
 const STATION_COUNT = 10;
 /** Distances from a side, relative to the square root of the area. */
 const MARGIN_DISTANCE = 0.028;

@@ -106,7 +106,7 @@ function measureSupport(line: Line, segments: Segment[], size: Size): SupportedL
   return { x, y, directionX, directionY, binLength, rightSupport, leftSupport, isFrameBorder };
 }
 
-/** Returns the image's four borders, which stand in for the sides of a page that they cut. */
+/** Returns the image's four borders, which substitute for the sides of a page that they cut. */
 export function createFrameBorders(size: Size): SupportedLine[] {
   const { width, height } = size;
   return [
@@ -139,7 +139,7 @@ function rankSegments(segments: Segment[]): Segment[] {
   return sortEntries().map((entry) => entry.segment);
 }
 
-/** Merges collinear segments into at most `lineCount` lines. The planes take turns to seed one. */
+/** Merges collinear segments into at most `lineCount` lines. The planes seed them round-robin. */
 export function mergeSegments(segmentsByPlane: Segment[][], size: Size, lineCount: number) {
   const side = Math.max(size.width, size.height);
   const segments = segmentsByPlane.flat();

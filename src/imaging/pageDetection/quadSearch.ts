@@ -21,19 +21,19 @@ export interface Candidate {
   sides: Side[];
 }
 
-const MAXIMUM_CORNER_COSINE = Math.cos((50 * Math.PI) / 180);
-const MINIMUM_OPPOSITE_COSINE = Math.cos((45 * Math.PI) / 180);
+const MAX_CORNER_COSINE = Math.cos((50 * Math.PI) / 180);
+const MIN_OPPOSITE_COSINE = Math.cos((45 * Math.PI) / 180);
 /** How far a corner may lie outside the image, as a fraction of its size. */
 const CORNER_MARGIN = 0.08;
-const MINIMUM_SIDE_BINS = 9;
+const MIN_SIDE_BINS = 9;
 const OVERSHOOT_BINS = 5;
-const MINIMUM_SUPPORT = 0.2;
+const MIN_SUPPORT = 0.2;
 const NEUTRAL_SUPPORT = 0.5;
 const OVERSHOOT_PENALTY = 0.4;
-const MINIMUM_AREA_FRACTION = 0.04;
+const MIN_AREA_FRACTION = 0.04;
 const OUTLINES_PER_CANDIDATE = 25;
-const MAXIMUM_SKEW = 0.25;
-const MAXIMUM_FRAME_BORDER_COUNT = 2;
+const MAX_SKEW = 0.25;
+const MAX_FRAME_BORDER_COUNT = 2;
 /** Relative to the square root of the area. */
 const DUPLICATE_DISTANCE = 0.04;
 
@@ -43,7 +43,7 @@ function getCosine(first: SupportedLine, second: SupportedLine): number {
 
 /** Returns the bin of `line` where it forms a possible corner with `other`, or else -1. */
 function getCornerBin(line: SupportedLine, other: SupportedLine, size: Size): number {
-  if (Math.abs(getCosine(line, other)) > MAXIMUM_CORNER_COSINE) return -1;
+  if (Math.abs(getCosine(line, other)) > MAX_CORNER_COSINE) return -1;
   const position = getCrossingPosition(line, other);
   const offsetX = (line.x + position * line.directionX) / size.width - 0.5;
   const offsetY = (line.y + position * line.directionY) / size.height - 0.5;
@@ -58,7 +58,7 @@ function measureSide(line: SupportedLine, startBin: number, endBin: number): Sid
   const high = isForward ? endBin : startBin;
   const sums = isForward ? line.rightSupport : line.leftSupport;
   const support = (sums[high] - sums[low]) / (high - low);
-  if (high - low < MINIMUM_SIDE_BINS || support < MINIMUM_SUPPORT) return null;
+  if (high - low < MIN_SIDE_BINS || support < MIN_SUPPORT) return null;
   const before = sums[Math.max(0, low - 1)] - sums[Math.max(0, low - 1 - OVERSHOOT_BINS)];
   const after =
     sums[Math.min(BIN_COUNT, high + 1 + OVERSHOOT_BINS)] - sums[Math.min(BIN_COUNT, high + 1)];
@@ -74,7 +74,7 @@ function findOutlines(lines: SupportedLine[], size: Size): { sides: Side[]; scor
   for (let top = 0; top < lines.length; top++) {
     const topBins = cornerBins[top];
     for (let bottom = top + 1; bottom < lines.length; bottom++) {
-      if (Math.abs(getCosine(lines[top], lines[bottom])) < MINIMUM_OPPOSITE_COSINE) continue;
+      if (Math.abs(getCosine(lines[top], lines[bottom])) < MIN_OPPOSITE_COSINE) continue;
       const bottomBins = cornerBins[bottom];
       const rights = [];
       const lefts = [];
@@ -115,18 +115,18 @@ export function findCandidates(lines: SupportedLine[], size: Size, count: number
   const candidates: Candidate[] = [];
   for (const { sides } of outlines.slice(0, OUTLINES_PER_CANDIDATE * count)) {
     if (candidates.length === count) break;
-    if (sides.filter((side) => side.line.isFrameBorder).length > MAXIMUM_FRAME_BORDER_COUNT) {
+    if (sides.filter((side) => side.line.isFrameBorder).length > MAX_FRAME_BORDER_COUNT) {
       continue;
     }
     const corners = sides.map((side, index) =>
       intersectLines(side.line, sides[(index + 3) % 4].line),
     ) as Quad;
     const area = getPolygonArea(corners);
-    if (!isConvexQuad(corners) || area < MINIMUM_AREA_FRACTION * size.width * size.height) continue;
+    if (!isConvexQuad(corners) || area < MIN_AREA_FRACTION * size.width * size.height) continue;
     const distance = DUPLICATE_DISTANCE * Math.sqrt(area);
     if (
       candidates.every((other) => getMaximumCornerDistance(other.corners, corners) > distance) &&
-      estimateRectangle(corners, size).skew <= MAXIMUM_SKEW
+      estimateRectangle(corners, size).skew <= MAX_SKEW
     ) {
       candidates.push({ corners, sides });
     }

@@ -7,6 +7,7 @@ import type { LumaImage } from '@/domain/still';
 import { getMean } from '../statistics';
 import { fitLine, intersectLines, type Line } from './lines';
 
+/** A station is one of the evenly spaced sample positions along a side. */
 const STATION_COUNT = 32;
 /** The stations nearest to a corner, which give the direction of a curved side there. */
 const END_STATION_COUNT = 7;
@@ -15,13 +16,13 @@ const TAP_COUNT = 3;
 const SEARCH_DISTANCE = 0.065;
 const HALF_RESPONSE_CONTRAST = 12;
 const DARK_PAGE_WEIGHT = 0.6;
-/** A curved path must beat the straight one by this factor, or clutter would bend flat pages. */
+/** A curved path needs this multiple of the straight one's response, so clutter is not traced. */
 const CURVE_GAIN = 1.2;
 const STRAIGHT_RADIUS = 5;
-const MAXIMUM_STEP = 4;
+const MAX_STEP = 4;
 const STEP_COST = 0.04;
 const OFFSET_COST = 0.12;
-const MINIMUM_RESPONSE = 0.2;
+const MIN_RESPONSE = 0.2;
 
 /** A side's coordinate system, in pixels of the first plane. */
 interface SideFrame {
@@ -84,8 +85,8 @@ function findCurvedPath(responses: Float32Array[], radius: number): number[] {
     const origin = new Uint8Array(row.length);
     totals = row.map((response, index) => {
       let best = -Infinity;
-      const last = Math.min(row.length - 1, index + MAXIMUM_STEP);
-      for (let source = Math.max(0, index - MAXIMUM_STEP); source <= last; source++) {
+      const last = Math.min(row.length - 1, index + MAX_STEP);
+      for (let source = Math.max(0, index - MAX_STEP); source <= last; source++) {
         const total = previous[source] - STEP_COST * (source - index) * (source - index);
         if (total > best) {
           best = total;
@@ -153,7 +154,7 @@ function traceSide(planes: LumaImage[], start: Point, end: Point, radius: number
     strength: responses[station][index],
   }));
   return [trace.slice(0, END_STATION_COUNT), trace.slice(-END_STATION_COUNT)].map((points) =>
-    getMean(points.map((point) => point.strength)) >= MINIMUM_RESPONSE
+    getMean(points.map((point) => point.strength)) >= MIN_RESPONSE
       ? fitLine(isCurved ? points : trace)
       : side,
   );

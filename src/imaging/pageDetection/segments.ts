@@ -26,10 +26,10 @@ interface EdgeMap {
 }
 
 /** Sobel magnitudes, which are four times the height of a step. */
-const MINIMUM_MAGNITUDE = 8;
+const MIN_MAGNITUDE = 8;
 const HALF_STRENGTH_MAGNITUDE = 11;
-const MINIMUM_ALIGNMENT = Math.cos(Math.PI / 11);
-const MINIMUM_PIXEL_COUNT = 7;
+const MIN_ALIGNMENT = Math.cos(Math.PI / 11);
+const MIN_PIXEL_COUNT = 7;
 const GAP_LENGTH = 4;
 const STEP_DISTANCE = 3;
 
@@ -38,7 +38,7 @@ function createEdgeMap(image: LumaImage): EdgeMap {
   const gradientsX = new Int16Array(pixels.length);
   const gradientsY = new Int16Array(pixels.length);
   const energies = new Int32Array(pixels.length);
-  const minimumEnergy = MINIMUM_MAGNITUDE * MINIMUM_MAGNITUDE;
+  const minimumEnergy = MIN_MAGNITUDE * MIN_MAGNITUDE;
   const strongIndices: number[] = [];
   for (let rowStart = width; rowStart < pixels.length - width; rowStart += width) {
     // The Sobel kernel is separable, so each column's sum and difference serve three pixels.
@@ -85,7 +85,7 @@ function createEdgeMap(image: LumaImage): EdgeMap {
 /** Removes from `edges` the connected pixels whose gradient agrees with that at `seedIndex`. */
 function growChain(edges: EdgeMap, seedIndex: number, width: number): number[] {
   const { gradientsX, gradientsY, isEdge } = edges;
-  const minimumSquaredAlignment = MINIMUM_ALIGNMENT * MINIMUM_ALIGNMENT;
+  const minimumSquaredAlignment = MIN_ALIGNMENT * MIN_ALIGNMENT;
   const chain = [seedIndex];
   let sumX = gradientsX[seedIndex];
   let sumY = gradientsY[seedIndex];
@@ -167,7 +167,7 @@ export function findSegments(image: LumaImage): Segment[] {
   for (let position = 0; position < edgeIndices.length; position++) {
     if (!isEdge[edgeIndices[position]]) continue;
     const chain = growChain(edges, edgeIndices[position], image.width);
-    if (chain.length >= MINIMUM_PIXEL_COUNT) segments.push(fitSegment(edges, chain, image));
+    if (chain.length >= MIN_PIXEL_COUNT) segments.push(fitSegment(edges, chain, image));
   }
   return segments;
 }

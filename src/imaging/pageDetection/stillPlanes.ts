@@ -30,17 +30,17 @@ const CHROMA_MIXES: ChannelMix[] = [
 
 export function createStillPlanes(context: ImagingContext, photo: SkImage): StillPlanes {
   return runWithDisposal((track) => {
-    const resize = (image: SkImage, side: number) => {
+    const resizeToSide = (image: SkImage, side: number) => {
       const scale = side / Math.max(image.width(), image.height());
       return track(resizeImage(context, image, scaleSize(getImageSize(image), scale)));
     };
     const readPlane = (image: SkImage, mix: ChannelMix) =>
       extractPlane(readRgbaPixels(image), getImageSize(image), mix);
 
-    const fine = resize(photo, FINE_SIDE);
-    const medium = resize(fine, FINE_SIDE / 2);
-    const coarse = resize(medium, FINE_SIDE / 4);
-    const reduced = resize(medium, FINE_SIDE / 3);
+    const fine = resizeToSide(photo, FINE_SIDE);
+    const medium = resizeToSide(fine, FINE_SIDE / 2);
+    const coarse = resizeToSide(medium, FINE_SIDE / 4);
+    const reduced = resizeToSide(medium, FINE_SIDE / 3);
     const reducedLuma = readPlane(reduced, LUMA_MIX);
     return {
       fineLuma: readPlane(fine, LUMA_MIX),

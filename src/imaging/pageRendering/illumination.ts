@@ -16,11 +16,11 @@ const CLOSING_RADIUS = 1;
 /** An enclosed area darker than this fraction of its surroundings is print, not shadow. */
 const ENCLOSED_PRINT_RATIO = 0.92;
 const DARKEST_SHADOW_RATIO = 0.33;
-const MAXIMUM_TINT_DIFFERENCE = 0.22;
-const MAXIMUM_PAPER_SATURATION = 0.55;
-const MINIMUM_PAPER_FRACTION = 0.2;
+const MAX_TINT_DIFFERENCE = 0.22;
+const MAX_PAPER_SATURATION = 0.55;
+const MIN_PAPER_FRACTION = 0.2;
 const LIGHT_INK_MOMENT = 200;
-const MINIMUM_UNIFORM_LEVEL = 200;
+const MIN_UNIFORM_LEVEL = 200;
 
 /** Reduces each block to its brightest pixel, which is the paper between strokes of print. */
 function poolBrightest(rgbaPixels: Uint8Array, luma: LumaImage): Uint8Array {
@@ -81,7 +81,7 @@ function createPaperMask(rgbaPixels: Uint8Array, luma: LumaImage, paperColor: nu
     return Number(
       value >= ENCLOSED_PRINT_RATIO * filled[index] &&
         green >= DARKEST_SHADOW_RATIO &&
-        brightest - Math.min(red, green, blue) <= MAXIMUM_TINT_DIFFERENCE * brightest,
+        brightest - Math.min(red, green, blue) <= MAX_TINT_DIFFERENCE * brightest,
     );
   });
 }
@@ -161,11 +161,11 @@ export function estimateIllumination(context: ImagingContext, page: SkImage): Sk
   const mask = erodeMask(createPaperMask(rgbaPixels, luma, paperColor), size.width);
 
   const isLightPaper =
-    Math.min(...paperColor) >= (1 - MAXIMUM_PAPER_SATURATION) * Math.max(...paperColor) &&
-    mask.reduce((sum, value) => sum + value, 0) >= MINIMUM_PAPER_FRACTION * mask.length &&
+    Math.min(...paperColor) >= (1 - MAX_PAPER_SATURATION) * Math.max(...paperColor) &&
+    mask.reduce((sum, value) => sum + value, 0) >= MIN_PAPER_FRACTION * mask.length &&
     !hasLightInk(detailLuma);
   if (!isLightPaper) {
-    const level = Math.max(MINIMUM_UNIFORM_LEVEL, getQuantile(luma.pixels, 0.99), ...paperColor);
+    const level = Math.max(MIN_UNIFORM_LEVEL, getQuantile(luma.pixels, 0.99), ...paperColor);
     return createRgbaImage(new Uint8Array([level, level, level, 255]), { width: 1, height: 1 });
   }
   interpolatePaper(rgbaPixels, mask, size, paperColor);

@@ -27,13 +27,13 @@ export interface RenderedPage extends Size {
 }
 
 /** A4 at 200 dpi. */
-const MAXIMUM_PIXEL_COUNT = 1654 * 2339;
-const MAXIMUM_SIDE = 4096;
+const MAX_PIXEL_COUNT = 1654 * 2339;
+const MAX_SIDE = 4096;
 /** A tilt of 60°. */
-const MAXIMUM_FORESHORTENING = 2;
+const MAX_FORESHORTENING = 2;
 const HALF_CONFIDENCE_SKEW = 0.12;
 /** Bilinear sampling aliases beyond this reduction. */
-const MAXIMUM_WARP_REDUCTION = 2;
+const MAX_WARP_REDUCTION = 2;
 const TARGET_BYTE_COUNT = 350_000;
 const JPEG_QUALITIES = [85, 72, 60, 50, 40, 32];
 const THUMBNAIL_SIDE = 480;
@@ -49,8 +49,8 @@ function getFullPageSize(quad: Quad, imageSize: Size): Size {
   const rectangle = estimateRectangle(corners, imageSize);
   const foreshortening = clamp(
     rectangle.aspectRatio / sideRatio,
-    1 / MAXIMUM_FORESHORTENING,
-    MAXIMUM_FORESHORTENING,
+    1 / MAX_FORESHORTENING,
+    MAX_FORESHORTENING,
   );
   // Corners that no rectangle explains, such as a freehand crop, keep their visible proportions.
   const confidence = 1 / (1 + (rectangle.skew / HALF_CONFIDENCE_SKEW) ** 2);
@@ -63,11 +63,11 @@ function rectifyPage(context: ImagingContext, photo: SkImage, quad: Quad): SkIma
   return runWithDisposal((track) => {
     const photoSize = getImageSize(photo);
     const fullSize = getFullPageSize(quad, photoSize);
-    const scale = Math.min(1, Math.sqrt(MAXIMUM_PIXEL_COUNT / (fullSize.width * fullSize.height)));
-    const size = limitSize(scaleSize(fullSize, scale), MAXIMUM_SIDE);
+    const scale = Math.min(1, Math.sqrt(MAX_PIXEL_COUNT / (fullSize.width * fullSize.height)));
+    const size = limitSize(scaleSize(fullSize, scale), MAX_SIDE);
     const source =
-      scale * MAXIMUM_WARP_REDUCTION < 1
-        ? track(resizeImage(context, photo, scaleSize(photoSize, scale * MAXIMUM_WARP_REDUCTION)))
+      scale * MAX_WARP_REDUCTION < 1
+        ? track(resizeImage(context, photo, scaleSize(photoSize, scale * MAX_WARP_REDUCTION)))
         : photo;
     const homography = createHomography(scaleQuad(quad, source.width(), source.height()));
     return renderImage(context, size, (canvas) => {

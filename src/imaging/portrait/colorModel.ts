@@ -7,8 +7,8 @@ const BIN_COUNT = 4096;
 const AXIS_STRIDES = [1, 16, 256];
 const NEIGHBOR_WEIGHT = 0.11;
 /** Added to each bin's share, so that a rare colour is no evidence for either side. */
-const MINIMUM_SHARE = 1e-4;
-const MAXIMUM_LIKELIHOOD_RATIO = 20;
+const MIN_SHARE = 1e-4;
+const MAX_LIKELIHOOD_RATIO = 20;
 /** The exponent of the likelihood ratio. Below 1, colour decides only where the model is unsure. */
 const COLOR_WEIGHT = 0.5;
 
@@ -47,8 +47,8 @@ export function applyColorModel(probabilities: Float32Array, rgba: Uint8Array): 
 
   const backgroundShares = createDistribution(backgroundCounts);
   const oddsFactors = createDistribution(personCounts).map((share, bin) => {
-    const ratio = (share + MINIMUM_SHARE) / (backgroundShares[bin] + MINIMUM_SHARE);
-    return clamp(ratio, 1 / MAXIMUM_LIKELIHOOD_RATIO, MAXIMUM_LIKELIHOOD_RATIO) ** COLOR_WEIGHT;
+    const ratio = (share + MIN_SHARE) / (backgroundShares[bin] + MIN_SHARE);
+    return clamp(ratio, 1 / MAX_LIKELIHOOD_RATIO, MAX_LIKELIHOOD_RATIO) ** COLOR_WEIGHT;
   });
 
   const pixels = new Uint8Array(rgba.length).fill(255);

@@ -20,7 +20,7 @@ export interface TensorPair {
 }
 
 /** The IoU with the whole view below which a partial view is ignored. */
-const MINIMUM_VIEW_AGREEMENT = 0.75;
+const MIN_VIEW_AGREEMENT = 0.75;
 /** A partial view fades out over these rows, towards the edge that cuts through the person. */
 const FADE_ROW_COUNT = 38;
 
@@ -86,7 +86,7 @@ export function fuseViews(outputs: Views<TensorPair>): FusedViews {
 
   const addPartialView = (view: Float32Array, firstRow: number) => {
     const agreement = computeIou(view, whole.subarray(firstRow * MODEL_SIDE));
-    if (agreement < MINIMUM_VIEW_AGREEMENT) return agreement;
+    if (agreement < MIN_VIEW_AGREEMENT) return agreement;
     for (let row = 0; row < MODEL_SIDE; row++) {
       const weight = Math.min(1, (firstRow === 0 ? MODEL_SIDE - row : row) / FADE_ROW_COUNT);
       rowWeights[firstRow + row] += weight;

@@ -19,10 +19,10 @@ export interface SecondPassResult {
   outputs: Views<TensorPair>;
 }
 
-const MINIMUM_CERTAINTY = 0.6;
-/** Sufficient when the views also agree by `MINIMUM_AGREEMENT`. */
-const MINIMUM_CERTAINTY_WITH_AGREEMENT = 0.4;
-const MINIMUM_AGREEMENT = 0.8;
+const MIN_CERTAINTY = 0.6;
+/** Sufficient when the views also agree by `MIN_AGREEMENT`. */
+const MIN_CERTAINTY_WITH_AGREEMENT = 0.4;
+const MIN_AGREEMENT = 0.8;
 
 /** Returns the share of the possible person pixels that are almost certain. */
 function computeCertainty(probabilities: Float32Array): number {
@@ -37,8 +37,8 @@ function computeCertainty(probabilities: Float32Array): number {
 
 /** The model also responds to objects, but then its mask changes from view to view. */
 function isPerson(fused: FusedViews): boolean {
-  const doViewsAgree = Math.min(fused.mirrorAgreement, fused.upperAgreement) >= MINIMUM_AGREEMENT;
-  const minimumCertainty = doViewsAgree ? MINIMUM_CERTAINTY_WITH_AGREEMENT : MINIMUM_CERTAINTY;
+  const doViewsAgree = Math.min(fused.mirrorAgreement, fused.upperAgreement) >= MIN_AGREEMENT;
+  const minimumCertainty = doViewsAgree ? MIN_CERTAINTY_WITH_AGREEMENT : MIN_CERTAINTY;
   return computeCertainty(fused.probabilities) >= minimumCertainty;
 }
 

@@ -5,9 +5,9 @@ import type { Rect, Size } from '@/domain/geometry';
 import { MODEL_SIDE } from './modelInput';
 
 /** Of the frame's area. Below this the model's detections are mostly false. */
-const MINIMUM_PERSON_AREA = 0.015;
+const MIN_PERSON_AREA = 0.015;
 /** Of the largest component's area. Smaller components are bystanders or noise. */
-const MINIMUM_COMPANION_AREA = 0.1;
+const MIN_COMPANION_AREA = 0.1;
 /** Of the bounding box's longer side. */
 const MARGIN = 0.08;
 
@@ -64,9 +64,9 @@ function findComponents(probabilities: Float32Array): Component[] {
 export function findPersonRegion(probabilities: Float32Array, imageSize: Size): Rect | null {
   const components = findComponents(probabilities);
   const largestArea = components.reduce((area, component) => Math.max(area, component.area), 0);
-  if (largestArea < MINIMUM_PERSON_AREA * probabilities.length) return null;
+  if (largestArea < MIN_PERSON_AREA * probabilities.length) return null;
 
-  const people = components.filter((item) => item.area >= MINIMUM_COMPANION_AREA * largestArea);
+  const people = components.filter((item) => item.area >= MIN_COMPANION_AREA * largestArea);
   const scaleX = imageSize.width / MODEL_SIDE;
   const scaleY = imageSize.height / MODEL_SIDE;
   const left = Math.min(...people.map((person) => person.left)) * scaleX;
