@@ -9,7 +9,7 @@ import {
   summarizeSelection,
 } from './galleryRepository';
 
-async function createDatabaseWith(rows) {
+async function createDatabaseWithRows(rows) {
   const context = await createTestContext();
   await insertCaptureRows(context, rows);
   return context.database;
@@ -30,17 +30,19 @@ const MIXED_ROWS = [
 test.each(['stamped', 'videos', 'bursts', 'edits', 'motion', 'night', 'portrait'])(
   'the filter %s lists only its kept captures',
   async (filter) => {
-    expect(await listGalleryIds(await createDatabaseWith(MIXED_ROWS), filter)).toEqual([filter]);
+    expect(await listGalleryIds(await createDatabaseWithRows(MIXED_ROWS), filter)).toEqual([
+      filter,
+    ]);
   },
 );
 
 test('the counts leave out a save in progress', async () => {
-  const counts = await countGalleryItems(await createDatabaseWith(MIXED_ROWS));
+  const counts = await countGalleryItems(await createDatabaseWithRows(MIXED_ROWS));
   expect(counts).toEqual({ keptCount: 7, pendingCount: 1 });
 });
 
 test('a day stays contiguous after a flight across the date line', async () => {
-  const database = await createDatabaseWith([
+  const database = await createDatabaseWithRows([
     { id: 'tokyo-evening', createdAt: '2027-01-10T13:00:00.000Z', utcOffsetMinutes: 540 },
     { id: 'tokyo-night', createdAt: '2027-01-10T15:30:00.000Z', utcOffsetMinutes: 540 },
     { id: 'honolulu', createdAt: '2027-01-11T01:00:00.000Z', utcOffsetMinutes: -600 },
@@ -57,7 +59,7 @@ test('a day stays contiguous after a flight across the date line', async () => {
 });
 
 test('a summary counts videos, locations and library copies', async () => {
-  const database = await createDatabaseWith(MIXED_ROWS);
+  const database = await createDatabaseWithRows(MIXED_ROWS);
   expect(await summarizeSelection(database, ['stamped', 'videos', 'night', 'unknown'])).toEqual({
     itemCount: 3,
     videoCount: 1,

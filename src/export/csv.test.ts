@@ -4,7 +4,7 @@ import { readCsv } from '@tests/support/readZip';
 
 import { encodeCsv } from './csv';
 
-const roundTrip = (value) => readCsv(encodeCsv(['Note', 'End'], [[value, 'end']]))[1][0];
+const writeAndReadValue = (value) => readCsv(encodeCsv(['Note', 'End'], [[value, 'end']]))[1][0];
 
 test.each([
   '=SUM(A1)',
@@ -16,10 +16,10 @@ test.each([
   '＝1',
   '=1\n+2',
   '-0.50000, -90.25000',
-])('the formula %j stays text', (value) => expect(roundTrip(value)).toBe(`'${value}`));
+])('the formula %j stays text', (value) => expect(writeAndReadValue(value)).toBe(`'${value}`));
 
 test('a negative number stays a number', () => {
-  expect(roundTrip(-90.25)).toBe('-90.25');
+  expect(writeAndReadValue(-90.25)).toBe('-90.25');
 });
 
 test('a semicolon cannot start a new cell', () => {
@@ -28,5 +28,7 @@ test('a semicolon cannot start a new cell', () => {
 
 test('any text survives, with quotes and line breaks', () => {
   const unit = fc.oneof(fc.constantFrom('"', ',', '\n', '\r\n'), fc.string({ unit: 'grapheme' }));
-  fc.assert(fc.property(fc.string({ unit }), (text) => roundTrip(`a${text}`) === `a${text}`));
+  fc.assert(
+    fc.property(fc.string({ unit }), (text) => writeAndReadValue(`a${text}`) === `a${text}`),
+  );
 });

@@ -35,12 +35,16 @@ test('a transparent PNG gets white paper', () => {
   expect(decodePixels(bytes).getRgb(10, 10)).toEqual([255, 255, 255]);
 });
 
-test('a large photo is reduced, and every Skia object is disposed', () => {
+test('a large photo is reduced', () => {
+  const photo = createSolidJpeg('gray', { width: 4000, height: 40 });
+  expect(encodePageSource(imagingContext, photo)).toMatchObject({ width: 3200, height: 32 });
+});
+
+test('a reduction disposes every Skia object', () => {
   const photo = createSolidJpeg('gray', { width: 4000, height: 40 });
   const tracker = trackSkiaObjects();
-  const source = encodePageSource(imagingContext, photo);
+  encodePageSource(imagingContext, photo);
   tracker.stop();
-  expect(source).toMatchObject({ width: 3200, height: 32 });
   expect(tracker.listLiveObjects()).toEqual([]);
 });
 

@@ -83,7 +83,7 @@ function listUnstampedStills({ services }) {
 
 async function expectNothingLost(phone, description) {
   const unstampedStills = listUnstampedStills(phone);
-  await phone.relaunch();
+  await phone.relaunchApp();
   const violations = await listViolations(phone);
   await phone.connection.closeAsync();
   expect({ description, violations, unstampedStills }).toEqual({
@@ -130,7 +130,7 @@ test('1,000 random sequences with faults, also during recovery, lose nothing', a
       const phone = createSimulatedPhone();
       for (const { name, fault: injected } of events) {
         await (name === 'relaunch'
-          ? phone.relaunch(injected)
+          ? phone.relaunchApp(injected)
           : phone.performAction(name, injected));
       }
       await expectNothingLost(phone, 'random sequence');

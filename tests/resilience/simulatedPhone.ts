@@ -40,7 +40,7 @@ export function createSimulatedPhone() {
     return process.stepCount - firstStepIndex;
   }
 
-  async function relaunch(fault = null) {
+  async function relaunchApp(fault = null) {
     await process?.end();
     context = null;
     process = createFaultyProcess(services, connection);
@@ -51,9 +51,9 @@ export function createSimulatedPhone() {
   }
 
   async function performAction(name, fault = null) {
-    if (!context) await relaunch();
+    if (!context) await relaunchApp();
     return runTask(() => USER_ACTIONS[name](context, ledger), fault);
   }
 
-  return { services, connection, ledger, relaunch, performAction, getContext: () => context };
+  return { services, connection, ledger, relaunchApp, performAction, getContext: () => context };
 }

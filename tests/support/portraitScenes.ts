@@ -1,13 +1,4 @@
-import { Skia } from '@shopify/react-native-skia';
-
-import { createJpeg } from './testImages';
-
-export function fillRect(canvas, rect, color) {
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color(color));
-  canvas.drawRect(rect, paint);
-  paint.dispose();
-}
+import { createJpeg, fillRect } from './testImages';
 
 /** Fills `rect` with vertical stripes, each two pixels wide. */
 function drawStripes(canvas, rect, colors) {

@@ -1,4 +1,4 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { ServicesProvider } from '@/services/ServicesProvider';
@@ -42,6 +42,17 @@ export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime();
   await applyLayout();
+}
+
+export function fireAccessibilityAction(element, actionName) {
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+/** Presses Delete in the open confirmation sheet. */
+export async function confirmDeletion() {
+  const sheet = screen.getByLabelText(/^Delete .*\?$/);
+  fireEvent.press(within(sheet).getByRole('button', { name: 'Delete' }));
+  await advanceTime();
 }
 
 export async function changeAppState(state) {

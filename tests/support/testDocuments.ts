@@ -18,7 +18,7 @@ The roof membrane shows no damage. Gutters on the east side were cleaned during 
 
 The next visit is planned for 25 January.`;
 
-export const createPagePhoto = () => createSolidJpeg('gray', { width: 48, height: 64 });
+export const createBlankPagePhoto = () => createSolidJpeg('gray', { width: 48, height: 64 });
 
 export async function readProcessedPage(context, pageId) {
   await waitForProcessing(context, pageId);
@@ -30,7 +30,7 @@ export async function addTestPage(context, sheet = 'report', request = {}) {
   getScenario(context).sheet = sheet;
   const { pageId } = await addPage(context, {
     scanId: SCAN_ID,
-    imageBytes: createPagePhoto(),
+    imageBytes: createBlankPagePhoto(),
     ...request,
   });
   return readProcessedPage(context, pageId);

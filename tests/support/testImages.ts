@@ -5,6 +5,13 @@ import { createNodeImagingContext } from '@dev/node/createNodeImagingContext';
 
 export const imagingContext = createNodeImagingContext();
 
+export function fillRect(canvas, rect, color) {
+  const paint = Skia.Paint();
+  paint.setColor(Skia.Color(color));
+  canvas.drawRect(rect, paint);
+  paint.dispose();
+}
+
 export function createJpeg(size, draw) {
   const image = renderImage(imagingContext, size, draw);
   const bytes = encodeJpeg(image, 95);

@@ -9,40 +9,63 @@ import { getScenario, listFilePaths } from '@tests/support/testContext';
 const SETTLE_MS = 60_000;
 const POINT = { x: 0.3, y: 0.6 };
 
-const weigh = (weight, ...values) => ({ weight, arbitrary: fc.constantFrom(...values) });
+const createWeightedChoice = (weight, ...values) => ({
+  weight,
+  arbitrary: fc.constantFrom(...values),
+});
 
 /** Each is an event, or a change of how the phone behaves. */
 const actions = fc.oneof(
-  weigh(8, { type: 'shutterPressed', timerSeconds: 0 }),
-  weigh(1, { type: 'shutterPressed', timerSeconds: 3 }),
-  weigh(3, { type: 'shutterHeld' }, { type: 'shutterReleased' }, { type: 'cancelRequested' }),
-  weigh(
+  createWeightedChoice(8, { type: 'shutterPressed', timerSeconds: 0 }),
+  createWeightedChoice(1, { type: 'shutterPressed', timerSeconds: 3 }),
+  createWeightedChoice(
+    3,
+    { type: 'shutterHeld' },
+    { type: 'shutterReleased' },
+    { type: 'cancelRequested' },
+  ),
+  createWeightedChoice(
     4,
     ...CAPTURE_MODES.map((mode) => ({
       type: 'modeSelected',
       mode,
     })),
   ),
-  weigh(
+  createWeightedChoice(
     2,
     { type: 'positionToggled' },
     ...[true, false].map((isOn) => ({ type: 'motionSelected', isOn })),
   ),
-  weigh(1, { type: 'focusRequested', point: POINT }, { type: 'lockRequested', point: POINT }),
-  weigh(3, ...[false, true, true].map((isVisible) => ({ type: 'visibilityChanged', isVisible }))),
-  weigh(
+  createWeightedChoice(
+    1,
+    { type: 'focusRequested', point: POINT },
+    { type: 'lockRequested', point: POINT },
+  ),
+  createWeightedChoice(
+    3,
+    ...[false, true, true].map((isVisible) => ({ type: 'visibilityChanged', isVisible })),
+  ),
+  createWeightedChoice(
     1,
     ...[true, false, false].map((isInterrupted) => ({
       type: 'interruptionChanged',
       isInterrupted,
     })),
   ),
-  weigh(1, { type: 'sessionFailed' }, { type: 'retryRequested' }, { type: 'retryRequested' }),
-  weigh(
+  createWeightedChoice(
+    1,
+    { type: 'sessionFailed' },
+    { type: 'retryRequested' },
+    { type: 'retryRequested' },
+  ),
+  createWeightedChoice(
     1,
     ...['error', 'timeout', 'granted', 'granted'].map((camera) => ({ outcomes: { camera } })),
   ),
-  weigh(1, ...['low', 'success', 'success'].map((storage) => ({ outcomes: { storage } }))),
+  createWeightedChoice(
+    1,
+    ...['low', 'success', 'success'].map((storage) => ({ outcomes: { storage } })),
+  ),
 );
 const steps = fc.array(fc.tuple(actions, fc.constantFrom(0, 20, 150, 150, 600, 3500)), {
   minLength: 15,
@@ -68,7 +91,7 @@ async function restoreCamera({ context, sendEvent }) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('no sequence of events loses a capture, sticks or leaves a file', async () => {
+test('no sequence of events loses a capture, blocks the shutter or leaves a file', async () => {
   let totalCaptureCount = 0;
   const property = fc.asyncProperty(steps, async (stepList) => {
     jest.clearAllTimers();

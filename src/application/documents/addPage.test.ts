@@ -11,7 +11,7 @@ import {
 } from '@tests/support/testContext';
 import {
   addTestPage,
-  createPagePhoto,
+  createBlankPagePhoto,
   expectOnlyPageFiles,
   readProcessedPage,
   REPORT_TEXT,
@@ -26,7 +26,7 @@ import { RECOGNITION_TIMEOUT_MS } from './processPages';
 
 afterEach(() => jest.useRealTimers());
 
-async function addPageWithin(context, durationMs) {
+async function addPageAndAdvanceTime(context, durationMs) {
   jest.useFakeTimers();
   const page = addTestPage(context);
   await jest.advanceTimersByTimeAsync(durationMs);
@@ -56,7 +56,7 @@ test.each(['none', 'error', 'timeout'])(
   'detection outcome %s gives the whole image',
   async (page) => {
     const context = await createTestContext({ page });
-    expect(await addPageWithin(context, DETECTION_TIMEOUT_MS)).toMatchObject({
+    expect(await addPageAndAdvanceTime(context, DETECTION_TIMEOUT_MS)).toMatchObject({
       status: 'ready',
       quad: WHOLE_IMAGE_QUAD,
     });
@@ -65,7 +65,7 @@ test.each(['none', 'error', 'timeout'])(
 
 test.each(['error', 'timeout'])('OCR outcome %s keeps the page for a retry', async (ocr) => {
   const context = await createTestContext({ ocr });
-  const page = await addPageWithin(context, RECOGNITION_TIMEOUT_MS);
+  const page = await addPageAndAdvanceTime(context, RECOGNITION_TIMEOUT_MS);
   expect(page.status).toBe('recognition_failed');
 
   getScenario(context).ocr = 'success';
@@ -144,7 +144,7 @@ describe('after a process end', () => {
       jest.useFakeTimers();
       const context = await createTestContext();
       const suspension = suspendCall(context.services[service], method, callIndex);
-      void addPage(context, { scanId: SCAN_ID, imageBytes: createPagePhoto() });
+      void addPage(context, { scanId: SCAN_ID, imageBytes: createBlankPagePhoto() });
       await suspension;
 
       const relaunched = await relaunchApp(context);
@@ -179,10 +179,12 @@ describe('importing', () => {
     const context = await createTestContext();
     const { fileStorage, imagePicker } = context.services;
     imagePicker.pickImages = async () =>
-      [createPagePhoto(), Uint8Array.of(1, 2, 3), createPagePhoto()].map((bytes, index) => {
-        fileStorage.files.set(`picker/${index}`, bytes);
-        return { uri: fileStorage.getUri(`picker/${index}`), width: 48, height: 64 };
-      });
+      [createBlankPagePhoto(), Uint8Array.of(1, 2, 3), createBlankPagePhoto()].map(
+        (bytes, index) => {
+          fileStorage.files.set(`picker/${index}`, bytes);
+          return { uri: fileStorage.getUri(`picker/${index}`), width: 48, height: 64 };
+        },
+      );
     const { pages, errors } = await importPages(context, TARGET);
     expect([pages.length, errors.length]).toEqual([2, 1]);
     await readProcessedPage(context, pages[1].pageId);

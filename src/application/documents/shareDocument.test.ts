@@ -3,7 +3,7 @@ import { readPdf } from '@tests/support/readPdf';
 import { createTestContext, getScenario } from '@tests/support/testContext';
 import {
   addTestPage,
-  createPagePhoto,
+  createBlankPagePhoto,
   expectOnlyPageFiles,
   SCAN_ID,
 } from '@tests/support/testDocuments';
@@ -26,7 +26,7 @@ test('the PDF waits for a page in progress, and has each page’s image and text
   const context = await createTestContext();
   await addTestPage(context, 'contract1');
   getScenario(context).sheet = 'contract2';
-  await addPage(context, { scanId: SCAN_ID, imageBytes: createPagePhoto() });
+  await addPage(context, { scanId: SCAN_ID, imageBytes: createBlankPagePhoto() });
   const { name, pages } = await sharePdf(context);
   expect(name).toBe('Tenancy agreement.pdf');
   expect(pages.map((page) => [page.width, page.imageSizes.length])).toEqual([

@@ -100,10 +100,15 @@ test.each([
   expect(output).toMatchObject({ watermarkText: null, watermarkPresetId: null });
 });
 
-test('the edit remains when its source is deleted, and its row goes with its output', async () => {
+test('the Edit row remains when its source is deleted', async () => {
   const output = await saveEdit(context, createEdit());
   await removeCaptures(context, [source.id]);
   expect(await editTable.select(context.database)).toMatchObject([{ outputCaptureId: output.id }]);
+});
+
+test('the Edit row is deleted with its output', async () => {
+  const output = await saveEdit(context, createEdit());
+
   await removeCaptures(context, [output.id]);
   expect(await editTable.select(context.database)).toEqual([]);
 });

@@ -9,7 +9,7 @@ const SIZE = { width: 400, height: 300 };
 const PERSON = { x: 280, y: 120, width: 40, height: 100 };
 const imageWorker = { run: async (job, input) => job(imagingContext, input) };
 
-function findPersonWith(segment, personRect = PERSON) {
+function findPersonWithModel(segment, personRect = PERSON) {
   const still = { type: 'jpeg', bytes: createPersonJpeg(SIZE, personRect), needsMirroring: false };
   return findPerson(imageWorker, segment, prepareFirstPass(imagingContext, still));
 }
@@ -33,7 +33,7 @@ function getMaskArea({ region, pixels }) {
 test('the second pass shows the model a small person enlarged', async () => {
   const segment = jest.fn(segmentRedPixels);
 
-  await findPersonWith(segment);
+  await findPersonWithModel(segment);
 
   const [first, second] = await Promise.all(segment.mock.results.map(({ value }) => value));
   expect(getCoverage(first)).toBeLessThan(0.04);
@@ -41,36 +41,36 @@ test('the second pass shows the model a small person enlarged', async () => {
 });
 
 test('the mask covers the area of the person', async () => {
-  const mask = await findPersonWith(segmentRedPixels);
+  const mask = await findPersonWithModel(segmentRedPixels);
 
   expect(mask.pixels).toHaveLength(GRID_SIZE.width * GRID_SIZE.height * 4);
   expect(getMaskArea(mask) / (PERSON.width * PERSON.height)).toBeCloseTo(1, 1);
 });
 
 test('mirrored views are mirrored back', async () => {
-  const { pixels } = await findPersonWith(segmentRedPixels, { ...PERSON, x: 0 });
+  const { pixels } = await findPersonWithModel(segmentRedPixels, { ...PERSON, x: 0 });
 
   const rowOffset = (GRID_SIZE.height / 2) * GRID_SIZE.width * 4;
   expect([pixels[rowOffset], pixels[rowOffset + 250 * 4]]).toEqual([255, 0]);
 });
 
 test('lower views that miss the person are ignored', async () => {
-  const mask = await findPersonWith(createFailingModel([5, 6], 0));
+  const mask = await findPersonWithModel(createFailingModel([5, 6], 0));
 
   expect(getMaskArea(mask) / (PERSON.width * PERSON.height)).toBeCloseTo(1, 1);
 });
 
 test('a detection that the mirrored view does not confirm is no person', async () => {
-  expect(await findPersonWith(createFailingModel([2, 4, 6], 0))).toBeNull();
+  expect(await findPersonWithModel(createFailingModel([2, 4, 6], 0))).toBeNull();
 });
 
 test('an uncertain detection is no person', async () => {
-  expect(await findPersonWith(async () => new Float32Array(256 * 256).fill(0.7))).toBeNull();
+  expect(await findPersonWithModel(async () => new Float32Array(256 * 256).fill(0.7))).toBeNull();
 });
 
 test('without a person the model runs only once', async () => {
   const segment = jest.fn(createFailingModel([0], 0));
 
-  expect(await findPersonWith(segment)).toBeNull();
+  expect(await findPersonWithModel(segment)).toBeNull();
   expect(segment).toHaveBeenCalledTimes(1);
 });

@@ -13,7 +13,7 @@ import { startMotionBuffer } from './startMotionBuffer';
 
 const still = { type: 'jpeg', bytes: createSolidJpeg('gray'), needsMirroring: false };
 
-async function openCameraFor(durationMs, outcomes = {}) {
+async function openCameraForMs(durationMs, outcomes = {}) {
   const context = await createTestContext(outcomes);
   const view = { configuration: { type: 'motion' }, position: 'back' };
   const buffer = startMotionBuffer(
@@ -42,7 +42,7 @@ test.each([
   ['just after a segment boundary', 8200, 3000],
   ['just after the camera opens', 200, 1700],
 ])('a shutter %s gets a stamped, silent clip', async (_, openMs, durationMs) => {
-  const { context, takeMotionPhoto } = await openCameraFor(openMs);
+  const { context, takeMotionPhoto } = await openCameraForMs(openMs);
 
   const { clipUri } = await takeMotionPhoto();
 
@@ -51,7 +51,7 @@ test.each([
 });
 
 test('two quick shutters both reach the library with their clips', async () => {
-  const { context, pressShutter, takeMotionPhoto } = await openCameraFor(4000);
+  const { context, pressShutter, takeMotionPhoto } = await openCameraForMs(4000);
   void pressShutter();
   await jest.advanceTimersByTimeAsync(600);
 
@@ -61,13 +61,13 @@ test('two quick shutters both reach the library with their clips', async () => {
 });
 
 test('an idle buffer holds at most two segments', async () => {
-  const { context } = await openCameraFor(100_000);
+  const { context } = await openCameraForMs(100_000);
 
   expect(listFilePaths(context)).toHaveLength(2);
 });
 
 test('stopping removes every segment', async () => {
-  const { context, buffer, takeMotionPhoto } = await openCameraFor(10_000);
+  const { context, buffer, takeMotionPhoto } = await openCameraForMs(10_000);
   const capture = await takeMotionPhoto();
 
   await buffer.stop();
@@ -76,7 +76,7 @@ test('stopping removes every segment', async () => {
 });
 
 test('leaving the camera right after the shutter keeps the moments before it', async () => {
-  const { buffer, pressShutter } = await openCameraFor(4000);
+  const { buffer, pressShutter } = await openCameraForMs(4000);
 
   const [capture] = await Promise.all([pressShutter(), buffer.stop()]);
 
@@ -84,7 +84,7 @@ test('leaving the camera right after the shutter keeps the moments before it', a
 });
 
 test('if the clip fails, the still is kept and copied', async () => {
-  const { context, takeMotionPhoto } = await openCameraFor(4000, { video: 'error' });
+  const { context, takeMotionPhoto } = await openCameraForMs(4000, { video: 'error' });
 
   await takeMotionPhoto();
 
@@ -94,7 +94,7 @@ test('if the clip fails, the still is kept and copied', async () => {
 });
 
 test('deleting the still before its clip is ready leaves no file', async () => {
-  const { context, buffer, pressShutter } = await openCameraFor(4000);
+  const { context, buffer, pressShutter } = await openCameraForMs(4000);
   const save = pressShutter();
   await jest.advanceTimersByTimeAsync(500);
 
@@ -105,7 +105,7 @@ test('deleting the still before its clip is ready leaves no file', async () => {
 });
 
 test('the Motion Photo file ends with the clip, whose length its XMP states', async () => {
-  const { context, takeMotionPhoto } = await openCameraFor(4000);
+  const { context, takeMotionPhoto } = await openCameraForMs(4000);
   const clip = await context.services.fileStorage.readBytes((await takeMotionPhoto()).clipUri);
 
   const [{ bytes }] = listAssets(context);
@@ -119,7 +119,7 @@ test('the Motion Photo file ends with the clip, whose length its XMP states', as
 });
 
 test('a library without Motion Photo gets the still and its paired clip', async () => {
-  const { context, takeMotionPhoto } = await openCameraFor(4000);
+  const { context, takeMotionPhoto } = await openCameraForMs(4000);
   context.services.photoLibrary.supportsMotionPhoto = false;
 
   const { localUri, clipUri } = await takeMotionPhoto();

@@ -151,8 +151,11 @@ test('double spacing is not taken for paragraphs', () => {
   expect(readText(lines)).toBe(joinLines(lines));
 });
 
-test('blank lines are dropped, and no lines give no text', () => {
+test('blank lines are dropped', () => {
   expect(readText([createLine(' \n', 100, 0)])).toBe('');
+});
+
+test('no lines give no text', () => {
   expect(readText([])).toBe('');
 });
 

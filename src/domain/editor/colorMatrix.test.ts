@@ -13,7 +13,7 @@ function transformColor(settings, [red, green, blue]) {
   );
 }
 
-const approximate = (values) => values.map((value) => expect.closeTo(value, 6));
+const createCloseMatchers = (values) => values.map((value) => expect.closeTo(value, 6));
 
 test.each([null, ...FILTER_IDS])('filter %s at intensity 0 is the identity', (filterId) => {
   expect(createColorMatrix({ ...NEUTRAL_COLORS, filterId, filterIntensity: 0 })).toEqual(
@@ -24,7 +24,7 @@ test.each([null, ...FILTER_IDS])('filter %s at intensity 0 is the identity', (fi
 test('intensity 50 lies halfway between the original and the full filter', () => {
   const full = transformColor({ filterId: 'cinema' }, SKY);
   expect(transformColor({ filterId: 'cinema', filterIntensity: 50 }, SKY)).toEqual(
-    approximate(full.map((value, channel) => (value + SKY[channel]) / 2)),
+    createCloseMatchers(full.map((value, channel) => (value + SKY[channel]) / 2)),
   );
 });
 
@@ -53,13 +53,13 @@ test.each(FILTER_IDS.filter((id) => id !== 'mono'))(
 test('the adjustments apply to the result of the filter', () => {
   const adjustments = { brightness: 30, contrast: -20, saturation: 40 };
   expect(transformColor({ filterId: 'warm', ...adjustments }, SKY)).toEqual(
-    approximate(transformColor(adjustments, transformColor({ filterId: 'warm' }, SKY))),
+    createCloseMatchers(transformColor(adjustments, transformColor({ filterId: 'warm' }, SKY))),
   );
 });
 
 test('saturation −100 gives grey, also after a tinting filter', () => {
   const [red, green, blue] = transformColor({ filterId: 'sepia', saturation: -100 }, SKIN);
-  expect([green, blue]).toEqual(approximate([red, red]));
+  expect([green, blue]).toEqual(createCloseMatchers([red, red]));
 });
 
 test('contrast moves tones away from the middle grey', () => {

@@ -4,7 +4,13 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { updateSettings } from '@/application/preferences';
 import { listCapturesByStatus } from '@/data/captureRepository';
 import { decodeFakeVideo } from '@dev/fakes/fakeVideo';
-import { advanceTime, changeAppState, pressControl, renderApp } from '@tests/support/renderApp';
+import {
+  advanceTime,
+  changeAppState,
+  fireAccessibilityAction,
+  pressControl,
+  renderApp,
+} from '@tests/support/renderApp';
 import { createTestContext, getScenario } from '@tests/support/testContext';
 
 /** Preview-before-save is off unless `settings` says otherwise, so the Camera stays on screen. */
@@ -24,10 +30,6 @@ async function fireGesture(testId, event) {
   await act(async () => fireGestureHandler(getByGestureTestId(testId), [event, event, event]));
 }
 
-function fireAction(element, actionName) {
-  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
-}
-
 test('without camera access, the shutter is disabled and the Gallery opens', async () => {
   await openCamera({ camera: 'blocked' });
   expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
@@ -36,7 +38,7 @@ test('without camera access, the shutter is disabled and the Gallery opens', asy
   expect(screen).toHavePathname('/gallery');
 });
 
-test('a camera that stops answering times out, and a retry restores it', async () => {
+test('an unresponsive camera times out, and a retry restores it', async () => {
   const context = await openCamera({ camera: 'timeout' });
   await pressControl('Take photo');
   await advanceTime(10_000);
@@ -90,7 +92,7 @@ test('a long press locks until a tap or a swipe to another mode', async () => {
   await fireGesture('viewfinder-tap', { x: 50, y: 50 });
   expect(screen.queryByText('Exposure and focus locked')).toBeNull();
 
-  fireAction(screen.getByRole('button', { name: 'Focus' }), 'lock');
+  fireAccessibilityAction(screen.getByRole('button', { name: 'Focus' }), 'lock');
   expect(screen.getByText('Exposure and focus locked')).toBeOnTheScreen();
   await fireGesture('mode-strip-swipe', { translationX: -80 });
   expect(screen.getByRole('tab', { name: 'Photo' })).not.toBeSelected();
@@ -99,7 +101,7 @@ test('a long press locks until a tap or a swipe to another mode', async () => {
 
 test('a screen reader starts and stops a burst without holding', async () => {
   const context = await openCamera();
-  fireAction(screen.getByRole('button', { name: 'Take photo' }), 'burst');
+  fireAccessibilityAction(screen.getByRole('button', { name: 'Take photo' }), 'burst');
   await advanceTime(350);
   await pressControl('Stop burst');
   await advanceTime(1000);
@@ -111,7 +113,7 @@ test('a Pro capture stores the values that its camera applied', async () => {
   await pressControl('Pro', 'tab');
   await fireGesture('pro-ruler', { x: 390 });
   await pressControl('ISO, Auto', 'tab');
-  fireAction(screen.getByRole('adjustable', { name: 'ISO' }), 'increment');
+  fireAccessibilityAction(screen.getByRole('adjustable', { name: 'ISO' }), 'increment');
   await pressControl('Take photo');
   await advanceTime(1000);
 

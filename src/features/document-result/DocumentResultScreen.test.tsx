@@ -54,11 +54,15 @@ test('a corner dragged off the image is stored at its edge', async () => {
   expect((await readPage()).quad[0]).toEqual({ x: 0, y: 0 });
 });
 
-test('failed recognition offers a retry, and no text offers to save the image', async () => {
+test('failed recognition offers a retry', async () => {
   const { context } = await openDocument({ ocr: 'error' });
   getScenario(context).ocr = 'empty';
   await pressControl('Try again');
   expect(screen.getByText('No text detected')).toBeVisible();
+});
+
+test('a page without text offers to save its image', async () => {
+  const { context } = await openDocument({ ocr: 'empty' });
   await pressControl('Save image');
   expect(context.services.photoLibrary.assets.size).toBe(1);
 });
@@ -87,12 +91,16 @@ test('a page is added, moved to the front and removed, on one result screen', as
   expect(screen.getByLabelText('Text on page 1')).toHaveDisplayValue(/^Inspection report/);
 });
 
-test('Share text has what was just typed, and Delete then removes every file', async () => {
+test('Share text has what was just typed', async () => {
   const { context } = await openDocument();
   typeText('Corrected');
   await pressControl('Share text');
   expect(context.services.sharing.sharedTexts).toEqual(['Corrected']);
+});
 
+test('Delete removes every file, also with unsaved text', async () => {
+  const { context } = await openDocument();
+  typeText('Corrected');
   await pressControl('Delete');
   await pressControl('Delete document');
   expect(listFilePaths(context)).toEqual([]);

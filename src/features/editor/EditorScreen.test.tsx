@@ -5,7 +5,12 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { countCaptures, findCapture } from '@/data/captureRepository';
 import { editTable } from '@/data/editRepository';
 import { dragControl, dragSlider } from '@tests/support/editorControls';
-import { advanceTime, pressControl, renderApp } from '@tests/support/renderApp';
+import {
+  advanceTime,
+  fireAccessibilityAction,
+  pressControl,
+  renderApp,
+} from '@tests/support/renderApp';
 import { createTestContext, getScenario, takePhoto } from '@tests/support/testContext';
 import { createSolidJpeg, decodePixels } from '@tests/support/testImages';
 
@@ -14,10 +19,6 @@ import * as stageModule from './EditorStage';
 let context;
 
 const getControl = (name, role = 'button') => screen.getByRole(role, { name });
-
-function performAction(element, actionName) {
-  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
-}
 
 function addPhoto(status = 'kept') {
   const bytes = createSolidJpeg('rgb(160, 80, 40)', { width: 150, height: 200 });
@@ -120,7 +121,7 @@ test('dragging a corner crops the saved photo, which the viewer then shows', asy
 test('a screen reader can resize the crop', async () => {
   await openEditor();
   await pressControl('Crop', 'tab');
-  performAction(screen.getByLabelText(/^Crop area/), 'Shrink');
+  fireAccessibilityAction(screen.getByLabelText(/^Crop area/), 'Shrink');
   expect(screen.getByLabelText('Crop area, 87% wide, 87% high')).toBeOnTheScreen();
 });
 
@@ -170,8 +171,8 @@ test('a capture in Review can join a grid and be swapped, and stays undecided', 
   await pressControl('Grid 2', 'radio');
   await pressControl(/^Photo, /, 'checkbox');
   await pressControl('Make grid');
-  performAction(getControl('Grid photo 1', 'checkbox'), 'activate');
-  performAction(getControl('Grid photo 2', 'checkbox'), 'activate');
+  fireAccessibilityAction(getControl('Grid photo 1', 'checkbox'), 'activate');
+  fireAccessibilityAction(getControl('Grid photo 2', 'checkbox'), 'activate');
   await pressControl('Save');
 
   expect((await findOutput()).edit.sourceCaptureIds).toEqual([kept.id, pending.id]);

@@ -1,8 +1,8 @@
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { createStampFields, insertCaptureFiles } from '@dev/sampleData/captureRows';
 import { readCsv, readZip } from '@tests/support/readZip';
-import { advanceTime, pressControl, renderApp } from '@tests/support/renderApp';
+import { advanceTime, confirmDeletion, pressControl, renderApp } from '@tests/support/renderApp';
 import { createTestContext, getScenario, listFilePaths } from '@tests/support/testContext';
 import { createSolidJpeg } from '@tests/support/testImages';
 
@@ -20,12 +20,6 @@ async function openGallery(rows) {
   await insertCaptureFiles(context, PHOTO, rows);
   await renderApp(context, '/gallery');
   return context;
-}
-
-async function confirmDeletion() {
-  const sheet = screen.getByLabelText(/^Delete .*\?$/);
-  fireEvent.press(within(sheet).getByRole('button', { name: 'Delete' }));
-  await advanceTime();
 }
 
 test('a day of more than one page is sent in four taps', async () => {

@@ -1,10 +1,10 @@
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createCaptureContext } from '@/application/capture/captureContext';
 import { startVideoRecording } from '@/application/video/startVideoRecording';
 import { createFakeCameraSession } from '@dev/fakes/fakeCameraSession';
 import { insertCaptureFiles, insertCaptureRows } from '@dev/sampleData/captureRows';
-import { advanceTime, pressControl, renderApp } from '@tests/support/renderApp';
+import { confirmDeletion, pressControl, renderApp } from '@tests/support/renderApp';
 import { createTestContext, getScenario } from '@tests/support/testContext';
 import { createSolidJpeg } from '@tests/support/testImages';
 
@@ -50,9 +50,7 @@ test('a capture without its file shows a placeholder and can be deleted', async 
   expect(screen.getByText('This file is missing or damaged.')).toBeOnTheScreen();
 
   await pressControl('Delete');
-  const sheet = screen.getByLabelText(/^Delete .*\?$/);
-  fireEvent.press(within(sheet).getByRole('button', { name: 'Delete' }));
-  await advanceTime();
+  await confirmDeletion();
 
   expect(screen.getByText('Nothing captured yet')).toBeOnTheScreen();
 });

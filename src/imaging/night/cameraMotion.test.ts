@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check';
+import fc from 'fast-check';
 
 import { fitCameraMotion, getCameraFlow } from './cameraMotion';
 
@@ -7,12 +7,12 @@ const positions = Array.from({ length: 100 }, (_, index) => ({
   y: Math.floor(index / 10) / 10 - 0.45,
 }));
 
-const createNumber = (limit) => fastCheck.double({ min: -limit, max: limit, noNaN: true });
+const createNumber = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
 
 test('the camera motion is recovered although a fifth of the samples follow a subject', () => {
-  const motions = fastCheck.tuple(...[40, 8, 8, 40, 8, 8, 4, 4].map(createNumber));
-  fastCheck.assert(
-    fastCheck.property(motions, (motion) => {
+  const motions = fc.tuple(...[40, 8, 8, 40, 8, 8, 4, 4].map(createNumber));
+  fc.assert(
+    fc.property(motions, (motion) => {
       const samples = positions.map((position) => {
         const { x, y } = getCameraFlow(motion, position);
         const isSubject = Math.abs(position.x) < 0.2 && Math.abs(position.y - 0.05) < 0.25;

@@ -70,9 +70,11 @@ test('frames of other scenes are refused rather than taken for noise', () => {
 
 test('the tone lift brightens shadows, keeps black, and clips no light', () => {
   const levels = [0, 0, 0, 40, 40, 40, 235, 250];
-  const bands = (x) => levels[Math.floor(x / 16)];
+  const getBandLevel = (x) => levels[Math.floor(x / 16)];
 
-  const { getRgb } = readPixels(mergeScenes(repeatScene(bands, 4), { noise: 3, tones: 'lifted' }));
+  const { getRgb } = readPixels(
+    mergeScenes(repeatScene(getBandLevel, 4), { noise: 3, tones: 'lifted' }),
+  );
 
   const [black, shadow, light, brightest] = [24, 72, 104, 120].map((x) => getRgb(x, 48)[1]);
   expect(black).toBeLessThanOrEqual(2);

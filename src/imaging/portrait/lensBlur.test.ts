@@ -1,7 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import { drawPersonScene, fillRect } from '@tests/support/portraitScenes';
-import { getMaxDifference, imagingContext, readPixels } from '@tests/support/testImages';
+import { drawPersonScene } from '@tests/support/portraitScenes';
+import { fillRect, getMaxDifference, imagingContext, readPixels } from '@tests/support/testImages';
 
 import { runWithDisposal } from '../disposal';
 import { renderImage } from '../images';

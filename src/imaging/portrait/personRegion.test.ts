@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check';
+import fc from 'fast-check';
 
 import { MODEL_SIDE } from './modelInput';
 import { findPersonRegion } from './personRegion';
@@ -40,10 +40,10 @@ test('a speck is no person', () => {
 });
 
 test('the region lies inside the image and contains the person', () => {
-  const offset = fastCheck.integer({ min: 0, max: 156 });
-  const side = fastCheck.integer({ min: 1, max: 1024 });
-  fastCheck.assert(
-    fastCheck.property(offset, offset, side, side, (x, y, width, height) => {
+  const offset = fc.integer({ min: 0, max: 156 });
+  const side = fc.integer({ min: 1, max: 1024 });
+  fc.assert(
+    fc.property(offset, offset, side, side, (x, y, width, height) => {
       const probabilities = createProbabilities({ x, y, width: 100, height: 100 });
 
       const region = findPersonRegion(probabilities, { width, height });
