@@ -1,5 +1,5 @@
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 
 import { ServicesProvider } from '@/services/ServicesProvider';
 import { hideToast } from '@/store/toastStore';
@@ -28,6 +28,8 @@ export async function applyLayout(layout = { x: 0, y: 0, width: 390, height: 520
  */
 export async function renderApp(context: TestContext, initialUrl = '/') {
   hideToast();
+  // The Jest preset reports a font scale of 2, which selects the large-text layouts.
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
   AppState.currentState = 'active';
   const services = { ...context.services, camera: createFakeCamera(context.services.environment) };
   renderRouter('./app', {
