@@ -25,7 +25,7 @@ export function getAppliedPreset(preferences: Preferences): WatermarkPreset | nu
   return preferences.settings.watermarkOn ? getActivePreset(preferences) : null;
 }
 
-/** Commits `change`, then updates `context.preferences`, which therefore holds only stored values. */
+/** Commits `change`, then updates `context.preferences`, which holds only stored values. */
 export async function changePreferences(
   context: AppContext,
   change: (transaction: Transaction) => Promise<unknown>,

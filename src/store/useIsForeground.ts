@@ -7,7 +7,7 @@ function subscribeToAppState(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** iOS reports `inactive` behind a permission prompt or Control Centre; that counts as foreground. */
+/** iOS reports `inactive` behind a permission prompt or Control Centre; that is foreground. */
 export function useIsForeground(): boolean {
   return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
 }

@@ -31,7 +31,7 @@ async function readPlayableSegments(
   return results.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []));
 }
 
-/** Moves the clip to its final path and updates the row, unless the capture was deleted meanwhile. */
+/** Moves the clip to its final path and updates the row, unless the capture was deleted. */
 async function attachClip(
   context: AppContext,
   capture: Capture,

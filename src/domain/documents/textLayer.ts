@@ -65,7 +65,7 @@ function divideWords(text: string, weights: number[]): string[] {
   return parts.map((words) => words.join(' '));
 }
 
-/** Assigns changed `lines` to the `rows` that they replace, skipping rows that were only deleted. */
+/** Assigns changed `lines` to the `rows` that they replace, skipping deleted rows. */
 function assignChangedLines(lines: string[], rows: TextRow[]): LineAssignment[] {
   const text = lines.join(' ');
   const words = new Set(text.split(' '));

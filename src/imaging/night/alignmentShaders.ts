@@ -1,4 +1,4 @@
-import { getWindowOffsets, unrollStatements } from './shaderSource';
+import { getWindowOffsets, unrollLoop } from './shaderSource';
 
 /** A flow image holds 12 bits per axis: steps of 1/16 analysis pixel over ±128. */
 export const FLOW_STEPS_PER_PIXEL = 16;
@@ -28,14 +28,14 @@ const MATCH_COST = `
 float3 referencePatch[${MATCH_OFFSETS.length}];
 
 void loadPatch(float2 center) {
-  ${unrollStatements(MATCH_OFFSETS, (offset, index) => `referencePatch[${index}] = reference.eval(center + ${offset}).rgb;`)}
+  ${unrollLoop(MATCH_OFFSETS, (offset, index) => `referencePatch[${index}] = reference.eval(center + ${offset}).rgb;`)}
 }
 
 float getCost(float2 center) {
   float3 cost = float3(1e-4);
   float3 sum = float3(0.0);
   float3 difference;
-  ${unrollStatements(
+  ${unrollLoop(
     MATCH_OFFSETS,
     (offset, index) => `
     difference = frame.eval(center + ${offset}).rgb - referencePatch[${index}];
@@ -134,7 +134,7 @@ float2 getStep(float2 center, float2 flow) {
   float3 sum = float3(0.0);
   float3 texel;
   for (float y = -3.5; y < 4.0; y++) {
-    ${unrollStatements(
+    ${unrollLoop(
       [-3.5, -2.5, -1.5, -0.5, 0.5, 1.5, 2.5, 3.5],
       (x) => `
       texel = gradients.eval(center + float2(${x}, y)).rgb - float3(128.0 / 255.0, 128.0 / 255.0, 0);

@@ -1,5 +1,5 @@
 import { NOISE_LOOKUP } from './mergeShaders';
-import { getWindowOffsets, unrollStatements } from './shaderSource';
+import { getWindowOffsets, unrollLoop } from './shaderSource';
 
 /** The colour space of JPEG and of camera frames, whose chroma has half the resolution. */
 export const COLOR_CONVERSION = `
@@ -95,7 +95,7 @@ ${DCT_SHRINKAGE}
 ${COLOR_CONVERSION}
 
 half4 main(float2 position) {
-  ${unrollStatements(TAP_OFFSETS, (offset, index) => `float3 tap${index} = TO_YCC * image.eval(position + ${offset}).rgb;`)}
+  ${unrollLoop(TAP_OFFSETS, (offset, index) => `float3 tap${index} = TO_YCC * image.eval(position + ${offset}).rgb;`)}
   float2 noise = getRemainingNoise(position);
   float3x3 lumaThresholds = getThresholds(noise.x);
   float3x3 chromaThresholds = getThresholds(noise.y);
@@ -113,7 +113,7 @@ ${DCT_SHRINKAGE}
 ${COLOR_CONVERSION}
 
 half4 main(float2 position) {
-  ${unrollStatements(TAP_OFFSETS, (offset, index) => `float tap${index} = dot(LUMA_WEIGHTS, image.eval(position + ${offset}).rgb);`)}
+  ${unrollLoop(TAP_OFFSETS, (offset, index) => `float tap${index} = dot(LUMA_WEIGHTS, image.eval(position + ${offset}).rgb);`)}
   float3x3 thresholds = getThresholds(getRemainingNoise(position).x);
   float level = 255.0 * saturate(${createShrinkExpression('', 'thresholds')});
   return half4(floor(level) / 255.0, fract(level), 0.0, 1.0);
@@ -128,7 +128,7 @@ half4 main(float2 position) {
   float3 sum = float3(0.0);
   float3 productSum = float3(0.0);
   float3 color;
-  ${unrollStatements(
+  ${unrollLoop(
     getWindowOffsets([-1, 0, 1]),
     (offset) => `
     color = TO_YCC * image.eval(position + ${offset}).rgb;

@@ -1,5 +1,5 @@
 import { BIN_COUNT } from './noiseProfile';
-import { getWindowOffsets, unrollStatements } from './shaderSource';
+import { getWindowOffsets, unrollLoop } from './shaderSource';
 
 /** Frames are compared and weighted in blocks of this many pixels on a side. */
 export const BLOCK_SIDE = 4;
@@ -28,7 +28,7 @@ ${BLOCK_CENTER}
 half4 main(float2 block) {
   float2 center = getBlockCenter(block);
   float3 sum = float3(0.0);
-  ${unrollStatements(QUADRANT_OFFSETS, (offset) => `sum += reference.eval(center + ${offset}).rgb;`)}
+  ${unrollLoop(QUADRANT_OFFSETS, (offset) => `sum += reference.eval(center + ${offset}).rgb;`)}
   return half4(half3(sqrt(dot(sum, float3(1.0 / 12.0)))), 1.0);
 }`;
 
@@ -51,7 +51,7 @@ half4 main(float2 block) {
   float3 sum = float3(0.0);
   float3 difference;
   float luma;
-  ${unrollStatements(
+  ${unrollLoop(
     QUADRANT_OFFSETS,
     (offset) => `
     luma = dot(getDifference(center + 1.5 * ${offset}), float3(0.299, 0.587, 0.114));
@@ -75,7 +75,7 @@ ${NOISE_LOOKUP}
 half4 main(float2 block) {
   float2 energy = float2(0.0);
   float2 code;
-  ${unrollStatements(
+  ${unrollLoop(
     getWindowOffsets([-1, 0, 1]),
     (offset) => `
     code = differences.eval(block + ${offset}).gb;
@@ -84,7 +84,7 @@ half4 main(float2 block) {
   )}
   float2 center = block * ${BLOCK_SIDE}.0;
   float3 sum = float3(0.0);
-  ${unrollStatements(QUADRANT_OFFSETS, (offset) => `sum += reference.eval(center + 2.0 * ${offset}).rgb;`)}
+  ${unrollLoop(QUADRANT_OFFSETS, (offset) => `sum += reference.eval(center + 2.0 * ${offset}).rgb;`)}
   float2 noise = 255.0 * getNoise(sum / 4.0).yz;
   float2 excess = energy * (65025.0 / 9.0) / (noise * noise) - float2(1.5, 2.5);
   float mismatch = max(0.0, max(excess.x, 0.5 * excess.y));
@@ -109,7 +109,7 @@ ${WEIGHT_LOOKUP}
 half4 main(float2 block) {
   float2 sums = float2(1.0);
   float weight;
-  ${unrollStatements(
+  ${unrollLoop(
     frameIndices,
     (index) => `
     weight = weights.eval(block + float2(0.0, ${index}.0 * blockRowCount)).r;
@@ -127,7 +127,7 @@ export function createMergeShader(frameIndices: number[]): string {
   'worklet';
   return `
 uniform shader reference;
-${unrollStatements(frameIndices, (index) => `uniform shader frame${index};`)}
+${unrollLoop(frameIndices, (index) => `uniform shader frame${index};`)}
 ${WEIGHT_LOOKUP}
 
 const float TOE = 0.04;
@@ -136,7 +136,7 @@ half4 main(float2 position) {
   float2 block = clampBlock(position / ${BLOCK_SIDE}.0);
   float4 color = float4(reference.eval(position).rgb + TOE, 1.0);
   float4 sum = color * color;
-  ${unrollStatements(
+  ${unrollLoop(
     frameIndices,
     (index) => `
     color = frame${index}.eval(position) + float4(TOE, TOE, TOE, 0.0);

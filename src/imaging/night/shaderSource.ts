@@ -1,5 +1,5 @@
 /** Joins one statement per item. Unrolled code runs twice as fast as a loop on Skia's CPU backend. */
-export function unrollStatements<Item>(
+export function unrollLoop<Item>(
   items: Item[],
   createStatement: (item: Item, index: number) => string,
 ): string {
