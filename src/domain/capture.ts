@@ -6,7 +6,7 @@ export const CAPTURE_MODES = ['photo', 'video', 'night', 'portrait', 'pro'] as c
 export type CaptureMode = (typeof CAPTURE_MODES)[number];
 
 /** `iso` and `wbKelvin` are null for Auto. */
-export const proSettingsSchema = z.object({
+const proSettingsSchema = z.object({
   ev: z.number(),
   iso: z.number().nullable(),
   wbKelvin: z.number().nullable(),
@@ -14,7 +14,7 @@ export const proSettingsSchema = z.object({
 export type ProSettings = z.infer<typeof proSettingsSchema>;
 
 /** What the watermark showed, kept for details and reports after its preset is deleted. */
-export const watermarkTextSchema = z.object({
+const watermarkTextSchema = z.object({
   presetName: z.string(),
   time: z.string().nullable(),
   place: z.string().nullable(),

@@ -17,7 +17,7 @@ export interface ResolvedLocation {
 
 /** The longest that a capture waits for a fix and its place name together. */
 export const LOCATION_TIMEOUT_MS = 5000;
-export const MAX_FIX_AGE_MS = 30_000;
+const MAX_FIX_AGE_MS = 30_000;
 
 export function isFixFresh(fix: LocationFix, nowMs: number): boolean {
   return Math.abs(nowMs - fix.timestampMs) <= MAX_FIX_AGE_MS;

@@ -3,7 +3,7 @@ export const MAX_NIGHT_FRAME_COUNT = 8;
 export const NIGHT_FRAME_INTERVAL_MS = 250;
 
 /** The length of the countdown. A slow camera extends the hold to at most `MAX_NIGHT_HOLD_MS`. */
-export const NIGHT_HOLD_MS = MAX_NIGHT_FRAME_COUNT * NIGHT_FRAME_INTERVAL_MS;
+const NIGHT_HOLD_MS = MAX_NIGHT_FRAME_COUNT * NIGHT_FRAME_INTERVAL_MS;
 export const MAX_NIGHT_HOLD_MS = 3000;
 
 /** The longer side of a Night photo, in pixels. Larger frames are scaled down to it. */

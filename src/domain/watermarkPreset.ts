@@ -37,7 +37,6 @@ export const watermarkPresetSchema = z.object({
 });
 export type WatermarkPreset = z.infer<typeof watermarkPresetSchema>;
 export type TimeFormat = WatermarkPreset['timeFormat'];
-export type WatermarkLayout = WatermarkPreset['layout'];
 export type WatermarkPosition = WatermarkPreset['position'];
 
 /** Returns `name`, with a number appended if one of `presets` has it already. */

@@ -9,7 +9,7 @@ import { isSaveQueueFull, requireCaptureCapacity, savePhoto } from '../capture/s
 import { captureFrameWithTimeout } from './captureFrameWithTimeout';
 
 export const MAX_BURST_FRAME_COUNT = 30;
-export const BURST_FRAME_INTERVAL_MS = 100;
+const BURST_FRAME_INTERVAL_MS = 100;
 
 export interface BurstRequest {
   session: CameraSession;

@@ -6,7 +6,7 @@ import { removeCaptures } from './removeCaptures';
 
 export type DeletionOutcome = 'deleted' | 'library_refused' | 'library_failed';
 
-export function listLibraryAssetIds(captures: Capture[]): string[] {
+function listLibraryAssetIds(captures: Capture[]): string[] {
   return captures
     .flatMap((capture) => [capture.libraryAssetId, capture.libraryClipAssetId])
     .filter((assetId) => assetId !== null);

@@ -4,7 +4,7 @@ import { createPageSignature, isSamePage, type PageSignature } from '@/imaging/p
 
 import type { AnalyzedFrame } from './addPage';
 
-export const HOLD_DURATION_MS = 800;
+const HOLD_DURATION_MS = 800;
 /** As shares of the frame. */
 const MAX_DRIFT = 0.03;
 const MIN_PAGE_AREA = 0.12;

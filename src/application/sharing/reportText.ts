@@ -53,13 +53,12 @@ export function createCaptionText(
   coordinates: Coordinates | null,
 ): PanelParagraph[] {
   const time = getCreationTime(capture);
-  const utcOffset = formatTimeZone(time);
   const duration = capture.kind === 'video' ? ` (${formatDuration(capture.durationMs ?? 0)})` : '';
   const heading = `${position.index + 1} of ${position.count} · ${formatCaptureType(capture)}`;
   return [
     createPanelParagraph('kicker', heading + duration),
     createPanelParagraph('time', formatTime(time, 'HH:mm:ss')),
-    createPanelParagraph('detail', `${formatTime(time, DATE_PATTERN)} · ${utcOffset}`),
+    createPanelParagraph('detail', `${formatTime(time, DATE_PATTERN)} · ${formatTimeZone(time)}`),
     ...createField('Stamped time', capture.isEdit ? capture.watermarkText?.time : null),
     ...createField('Place', capture.watermarkText?.place),
     ...createField('Note', capture.watermarkText?.note),

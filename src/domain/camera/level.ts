@@ -1,4 +1,4 @@
-export const LEVEL_TOLERANCE_DEGREES = 1;
+const LEVEL_TOLERANCE_DEGREES = 1;
 
 /** Tremor at the edge of the tolerance must not repeat the haptic. */
 const HAPTIC_RESET_DEGREES = 2;

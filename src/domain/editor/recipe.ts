@@ -60,7 +60,7 @@ export const NEUTRAL_COLORS: ColorSettings = {
   saturation: 0,
 };
 
-export const FULL_CROP: Rect = { x: 0, y: 0, width: 1, height: 1 };
+const FULL_CROP: Rect = { x: 0, y: 0, width: 1, height: 1 };
 
 export function toEditSource({ id, width, height }: EditSource): EditSource {
   'worklet';

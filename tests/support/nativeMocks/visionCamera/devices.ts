@@ -1,5 +1,5 @@
 /** Like CameraX when a newer command, or the camera closing, supersedes a command. */
-export const createCancellationError = (reason) =>
+const createCancellationError = (reason) =>
   new Error(`androidx.camera.core.CameraControl$OperationCanceledException: ${reason}`);
 
 function createDevice(position, type, properties = {}) {
