@@ -1,17 +1,27 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createCodeScan } from '@/application/scans/saveCodeScan';
-import { insertScan } from '@/data/scanRepository';
+import * as scanRepository from '@/data/scanRepository';
 import { parseCode } from '@/domain/codes/parseCode';
 import { renderApp } from '@tests/support/renderApp';
 import { createTestContext } from '@tests/support/testContext';
+
+const { readHistoryPage } = scanRepository;
+
+// In Jest the list has no layout, so it would request and render every page.
+jest
+  .spyOn(scanRepository, 'readHistoryPage')
+  .mockImplementation((reader, filter) => readHistoryPage(reader, filter, 3));
 
 async function openHistory(scanCount) {
   const context = await createTestContext();
   const code = parseCode('code128', 'PAL-1');
   await context.database.write([], async (transaction) => {
     for (let index = 0; index < scanCount; index++) {
-      await insertScan(transaction, createCodeScan(`${index}`, code, new Date(index)));
+      await scanRepository.insertScan(
+        transaction,
+        createCodeScan(`${index}`, code, new Date(index)),
+      );
     }
   });
   await renderApp(context, '/scans');
