@@ -5,7 +5,7 @@ import { fixedColors, radius } from '@/theme';
 
 import { Touchable, type TouchableProps } from './Touchable';
 
-export const SHUTTER_SIZE = 76;
+const SHUTTER_SIZE = 76;
 
 interface ShutterButtonProps extends Omit<TouchableProps, 'children'> {
   /** Changes the disc inside the ring, for example to a red square while recording. */

@@ -202,7 +202,7 @@ export function readOrientation(exifSegment: Uint8Array | null): number {
 }
 
 /** Returns the orientation that displays the horizontal mirror image of `orientation`. */
-export function mirrorOrientation(orientation: number): number {
+function mirrorOrientation(orientation: number): number {
   return orientation % 2 === 1 ? orientation + 1 : orientation - 1;
 }
 

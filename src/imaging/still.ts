@@ -19,7 +19,7 @@ import { createExifSegment, replaceJpegMetadata } from '@/export/exif';
 import { assembleJpeg, parseJpeg } from '@/export/jpeg';
 
 import { runWithDisposal } from './disposal';
-import { decodeImage, encodeJpeg, getImageSize, renderImage } from './images';
+import { decodeImage, encodeBareJpeg, encodeJpeg, getImageSize, renderImage } from './images';
 import { measureSharpness } from './sharpness';
 import { drawWatermark } from './watermark';
 
@@ -114,8 +114,7 @@ export function encodeThumbnail(
       canvas.scale(size.width / image.width(), size.height / image.height());
       canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
     });
-    const { imageSegments } = parseJpeg(encodeJpeg(track(thumbnail), THUMBNAIL_QUALITY));
-    return assembleJpeg(colorProfile, imageSegments);
+    return encodeBareJpeg(track(thumbnail), THUMBNAIL_QUALITY, colorProfile);
   });
 }
 

@@ -26,10 +26,15 @@ export async function requireCaptureCapacity(context: AppContext): Promise<void>
   await context.mediaStore.requireFreeSpace();
 }
 
+export interface RenderedStill extends EncodedStill {
+  /** The mode that the picture turned out to have, if not that of the capture context. */
+  mode?: Capture['mode'];
+}
+
 export interface StillRequest {
   captureContext: CaptureContext;
   /** Produces the file, by an image job that ends with `finishStill`. Called exactly once. */
-  render: (options: FinishOptions) => Promise<EncodedStill>;
+  render: (options: FinishOptions) => Promise<RenderedStill>;
   /** Overrides the row's defaults, for example `kind` and `burstGroupId`. */
   fields?: Partial<Capture>;
   onInsert?: StoreRequest['onInsert'];
@@ -48,6 +53,7 @@ export function saveStill(context: AppContext, request: StillRequest): Promise<C
       ...stamp.fields,
       id: context.services.system.createUuid(),
       kind: 'photo',
+      mode: still.mode ?? captureContext.mode,
       status: captureContext.status,
       width: still.width,
       height: still.height,

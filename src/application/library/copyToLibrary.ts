@@ -23,7 +23,9 @@ export async function copyToLibrary(
     );
   }
   const hasAccess = (await photoLibrary.permission.getStatus()) === 'granted';
-  await (hasAccess ? syncPhotoLibrary(context, { mayPrompt: false }) : requestLibraryAccess(context));
+  await (hasAccess
+    ? syncPhotoLibrary(context, { mayPrompt: false })
+    : requestLibraryAccess(context));
   if ((await findCapture(context.database, id))?.libraryStatus === 'copied') return 'copied';
   return context.libraryProblem.getState() ?? 'copy_failed';
 }

@@ -7,7 +7,7 @@ import { encodeStill, type EncodedStill, type FinishOptions } from '@/imaging/st
 
 import type { AppContext } from '../appContext';
 import type { CaptureContext } from '../capture/captureContext';
-import { saveStill } from '../capture/saveStill';
+import { saveStill, type RenderedStill } from '../capture/saveStill';
 import { findPerson } from './findPerson';
 import { runSegmentation } from './segmentationModel';
 
@@ -51,25 +51,24 @@ export async function savePortrait(
   request: PortraitRequest,
 ): Promise<PortraitResult> {
   let outcome: PortraitOutcome = 'failed';
-  // Processing runs inside the save queue, so only one photo is decoded at a time. `saveStill`
-  // reads `fields` after `render` has set the mode.
-  const fields: Partial<Capture> = { mode: 'photo' };
 
-  const renderStill = async (options: FinishOptions) => {
+  // Processing runs inside the save queue, so only one photo is decoded at a time.
+  const renderStill = async (options: FinishOptions): Promise<RenderedStill> => {
     try {
       const portrait = await renderPortrait(context, request, options);
       outcome = portrait ? 'blurred' : 'no_person';
-      if (portrait) {
-        fields.mode = 'portrait';
-        return portrait;
-      }
+      if (portrait) return { ...portrait, mode: 'portrait' };
     } catch {
       outcome = 'failed';
     }
-    return context.services.imageWorker.run(encodeStill, { source: request.still, options });
+    const photo = await context.services.imageWorker.run(encodeStill, {
+      source: request.still,
+      options,
+    });
+    return { ...photo, mode: 'photo' };
   };
 
   const { captureContext } = request;
-  const capture = await saveStill(context, { captureContext, fields, render: renderStill });
+  const capture = await saveStill(context, { captureContext, render: renderStill });
   return { capture, outcome };
 }

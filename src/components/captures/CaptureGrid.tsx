@@ -10,6 +10,7 @@ import {
 } from '@/data/galleryRepository';
 import { formatDayLabel, getCreationTime, type ZonedTime } from '@/domain/time';
 import { useDatabaseQuery } from '@/store/useDatabaseQuery';
+import { useToday } from '@/store/useToday';
 import { radius, spacing, TOUCH_TARGET } from '@/theme';
 
 import { LoadFailedState, LoadingState } from '../EmptyState';
@@ -17,7 +18,6 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { CaptureTile } from './CaptureTile';
 import { COLUMN_COUNT, createGridRows, type DayRow, type TileRow } from './gridRows';
-import { useToday } from './useToday';
 
 const TILE_GAP = 3;
 

@@ -63,7 +63,8 @@ export function GalleryScreen() {
     selection.startSelection([id]);
   }
 
-  const openViewer = (id: string) => router.navigate({ pathname: '/viewer', params: { id, filter } });
+  const openViewer = (id: string) =>
+    router.navigate({ pathname: '/viewer', params: { id, filter } });
 
   return (
     <Screen variant="tab">

@@ -16,7 +16,13 @@ export function SelectionBar({ disabled, onShare, onDelete }: SelectionBarProps)
   return (
     <View style={[styles.bar, { backgroundColor: card, borderTopColor: border }]}>
       <ButtonRow>
-        <Button {...common} label="Delete" icon="trash-outline" variant="secondary" onPress={onDelete} />
+        <Button
+          {...common}
+          label="Delete"
+          icon="trash-outline"
+          variant="secondary"
+          onPress={onDelete}
+        />
         <Button {...common} label="Share" icon="share-outline" onPress={onShare} />
       </ButtonRow>
     </View>

@@ -11,8 +11,7 @@ import { formatCount } from '@/domain/text';
 import { formatDayLabel, type ZonedTime } from '@/domain/time';
 import { useAppContext } from '@/store/AppContextProvider';
 import { showErrorToast } from '@/store/toastStore';
-import { useCurrentTime } from '@/store/useCurrentTime';
-import { useIsScreenVisible } from '@/store/useIsForeground';
+import { useToday } from '@/store/useToday';
 import { spacing } from '@/theme';
 
 import { deleteWithUndo } from './deleteWithUndo';
@@ -23,10 +22,10 @@ import { ScanRow } from './ScanRow';
 const BOTTOM_CLEARANCE = 84;
 
 function DayHeading({ time }: { time: ZonedTime }) {
-  const now = useCurrentTime(useIsScreenVisible());
+  const today = useToday();
   return (
     <Text variant="section" role="heading" style={styles.day}>
-      {formatDayLabel(time, now)}
+      {formatDayLabel(time, today)}
     </Text>
   );
 }
