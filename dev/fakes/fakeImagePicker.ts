@@ -1,4 +1,5 @@
-import { parseJpeg } from '@/export/jpeg';
+import { createAppError } from '@/domain/errors';
+import { isJpeg, parseJpeg } from '@/export/jpeg';
 import type { ImagePicker } from '@/services/ImagePicker';
 
 import type { FakeEnvironment } from './fakeEnvironment';
@@ -16,6 +17,15 @@ export function createFakeImagePicker(environment: FakeEnvironment): ImagePicker
       const size =
         scenario.picker === 'oversized' ? { width: 30_000, height: 30_000 } : parseJpeg(bytes).size;
       return [{ ...size, uri: fileStorage.getUri(path) }];
+    },
+    removeCopies(images) {
+      for (const { uri } of images) if (uri) fileStorage.files.delete(fileStorage.getPath(uri));
+    },
+    /** Copies the bytes, because the fake's images are small, upright JPEGs. */
+    async writeReducedJpeg(sourceUri, outputUri) {
+      const bytes = await fileStorage.readBytes(fileStorage.getPath(sourceUri));
+      if (!isJpeg(bytes)) throw createAppError('unsupported_image', 'sourceUri is not a JPEG.');
+      await fileStorage.writeBytes(fileStorage.getPath(outputUri), bytes);
     },
   };
 }

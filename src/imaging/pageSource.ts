@@ -20,7 +20,7 @@ export interface EncodedSource extends Size {
 }
 
 /** @throws `image_too_large` above `MAX_STILL_PIXEL_COUNT`. */
-export function requireSupportedSize({ width, height }: Size): void {
+function requireSupportedSize({ width, height }: Size): void {
   if (width * height > MAX_STILL_PIXEL_COUNT) {
     throw createAppError('image_too_large', `The image is ${width} × ${height} pixels.`);
   }

@@ -4,10 +4,17 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 
-import type { ImagePicker } from '@/services/ImagePicker';
+import { createAppError } from '@/domain/errors';
+import type { ImagePicker, PickedImage } from '@/services/ImagePicker';
+import { NativeMedia } from '@modules/native-media';
 
-/** At quality 1 Android copies the original file, and Skia cannot decode HEIC. */
-const TRANSCODING_QUALITY = 0.95;
+import { removeFile, writeNativeOutput } from './writeNativeOutput';
+
+const JPEG_QUALITY = 95;
+
+function removeCopies(images: PickedImage[]): void {
+  for (const { uri } of images) if (uri) removeFile(new File(uri));
+}
 
 export const imagePicker: ImagePicker = {
   async pickImages(maximumCount) {
@@ -16,14 +23,26 @@ export const imagePicker: ImagePicker = {
       allowsMultipleSelection: maximumCount > 1,
       selectionLimit: maximumCount,
       orderedSelection: true,
-      quality: TRANSCODING_QUALITY,
-      // iOS converts HEIC to JPEG only in this mode.
-      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+      // With any other quality or mode, the library decodes the whole image instead of copying it.
+      quality: 1,
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
     });
+    // For an unknown type, Android returns the URI of the user's original, which must not be moved.
+    const images = (assets ?? []).map(({ type, uri, width, height }) => ({
+      uri: type ? uri : null,
+      width,
+      height,
+    }));
     // Android's document picker, which replaces a missing photo picker, ignores the limit.
-    // The surplus copies can hold a location, so they do not stay in the cache.
-    const images = (assets ?? []).map(({ uri, width, height }) => ({ uri, width, height }));
-    for (const { uri } of images.slice(maximumCount)) new File(uri).delete();
+    removeCopies(images.slice(maximumCount));
     return images.slice(0, maximumCount);
   },
+
+  removeCopies,
+
+  writeReducedJpeg: (sourceUri, outputUri, maxSide) =>
+    writeNativeOutput(outputUri, async () => {
+      if (await NativeMedia.writeReducedJpeg(sourceUri, outputUri, maxSide, JPEG_QUALITY)) return;
+      throw createAppError('unsupported_image', 'sourceUri cannot be decoded.');
+    }),
 };

@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 
 import { runWrite } from './storageErrors';
 
-function removeFile(file: File): void {
+export function removeFile(file: File): void {
   if (file.exists) file.delete();
 }
 

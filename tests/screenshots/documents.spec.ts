@@ -47,7 +47,7 @@ test('the Document tab and the corner screen', async ({ page }) => {
   await pressButton(page, 'Discard');
 
   await pressButton(page, 'Import pictures');
-  await page.getByText('The limit is 110 megapixels').waitFor();
+  await page.getByText('The limit is 250 megapixels').waitFor();
   await captureScreen(page, 'document-scanner-import-refused');
 
   await changeScenario(page, { page: 'none' });

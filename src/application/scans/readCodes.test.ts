@@ -45,10 +45,13 @@ test.each([
   expect(listFilePaths(context)).toEqual([]);
 });
 
-test('an oversized image is refused and leaves no file', async () => {
-  const context = await createTestContext({ picker: 'oversized', code: 'link' });
+test.each([
+  ['oversized', '[image_too_large]'],
+  ['corrupt', '[unsupported_image]'],
+])('a file that is %s is refused with %s and leaves no file', async (picker, expectedCode) => {
+  const context = await createTestContext({ picker, code: 'link' });
 
-  await expect(readCodesInPickedImage(context)).rejects.toThrow('[image_too_large]');
+  await expect(readCodesInPickedImage(context)).rejects.toThrow(expectedCode);
   expect(listFilePaths(context)).toEqual([]);
 });
 

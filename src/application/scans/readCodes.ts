@@ -2,10 +2,10 @@ import { rejectAfterTimeout } from '@/domain/async';
 import type { CodeFormat } from '@/domain/codeFormat';
 import { decodeBytes } from '@/domain/codes/charsets';
 import { getDistance, IMAGE_CENTER } from '@/domain/geometry';
-import { requireSupportedSize } from '@/imaging/pageSource';
 import type { DetectedCode } from '@/services/CodeDetector';
 
 import type { AppContext } from '../appContext';
+import { reduceImage, runWithPickedImages } from '../pickedImages';
 
 export const IMAGE_DETECTION_TIMEOUT_MS = 15_000;
 
@@ -33,14 +33,11 @@ export function readCodes(codes: DetectedCode[]): ReadCode[] {
 }
 
 /** Resolves to null when the picker is dismissed. The picker's copy of the image is removed. */
-export async function readCodesInPickedImage(context: AppContext): Promise<ReadCode[] | null> {
-  const { imagePicker, fileStorage, codeDetector } = context.services;
-  const [image] = await imagePicker.pickImages(1);
-  if (!image) return null;
-  return context.mediaStore.runInTemporaryDirectory(async (directory) => {
-    const path = `${directory}/picked`;
-    await fileStorage.moveFromUri(image.uri, path);
-    requireSupportedSize(image);
+export function readCodesInPickedImage(context: AppContext): Promise<ReadCode[] | null> {
+  const { fileStorage, codeDetector } = context.services;
+  return runWithPickedImages(context, 1, async ([image]) => {
+    if (!image) return null;
+    const path = await reduceImage(context, image);
     const detection = codeDetector.detectInImage(fileStorage.getUri(path));
     return readCodes(await rejectAfterTimeout(detection, IMAGE_DETECTION_TIMEOUT_MS));
   });

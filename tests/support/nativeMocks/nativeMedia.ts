@@ -15,6 +15,7 @@ const commonFunctions = {
   getVideoInfo: jest.fn(async () => ({ width: 1080, height: 1920, durationMs: 3000 })),
   exportVideo: jest.fn((request) => writeOutput(request.outputUri)),
   writePoster: jest.fn((_uri, outputUri) => writeOutput(outputUri)),
+  writeReducedJpeg: jest.fn((_uri, outputUri) => writeOutput(outputUri).then(() => true)),
   isHeicSupported: jest.fn(async () => true),
   encodeHeic: jest.fn((_uri, outputUri) => writeOutput(outputUri)),
 };

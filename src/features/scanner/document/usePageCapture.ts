@@ -7,8 +7,8 @@ import { addPage, type AddedPage, type AnalyzedFrame } from '@/application/docum
 import { importPages, type ImportResult } from '@/application/documents/importPages';
 import { rejectAfterTimeout } from '@/domain/async';
 import { getErrorCode, getUserMessage } from '@/domain/errors';
+import { MAX_IMPORT_PIXEL_COUNT } from '@/domain/importLimits';
 import { formatCount } from '@/domain/text';
-import { MAX_STILL_PIXEL_COUNT } from '@/imaging/still';
 import type { CameraSession } from '@/services/Camera';
 import { useAppContext } from '@/store/AppContextProvider';
 import { showToast } from '@/store/toastStore';
@@ -21,7 +21,7 @@ const IMPORT_FAILURE_MESSAGE = 'The picture couldn’t be imported. Try again.';
 function describeImportFailure({ pages, errors }: ImportResult): string {
   const cause =
     getErrorCode(errors[0]) === 'image_too_large'
-      ? `This picture is too large. The limit is ${MAX_STILL_PIXEL_COUNT / 1e6} megapixels.`
+      ? `This picture is too large. The limit is ${MAX_IMPORT_PIXEL_COUNT / 1e6} megapixels.`
       : getUserMessage(errors[0], IMPORT_FAILURE_MESSAGE);
   const isSingleImage = pages.length + errors.length === 1;
   return isSingleImage ? cause : `${formatCount(errors.length, 'picture')} left out. ${cause}`;
