@@ -2,6 +2,7 @@
 
 import {
   AlphaType,
+  BlendMode,
   ColorType,
   FilterMode,
   ImageFormat,
@@ -54,10 +55,23 @@ export function renderImage(
   });
 }
 
+/** Draws `image` at the origin without blending, which a new surface does not need. */
+export function copyImage(
+  canvas: SkCanvas,
+  image: SkImage,
+  filter: FilterMode,
+  mipmap: MipmapMode,
+): void {
+  const paint = Skia.Paint();
+  paint.setBlendMode(BlendMode.Src);
+  canvas.drawImageOptions(image, 0, 0, filter, mipmap, paint);
+  paint.dispose();
+}
+
 function resampleImage(context: ImagingContext, image: SkImage, size: Size): SkImage {
   return renderImage(context, size, (canvas) => {
     canvas.scale(size.width / image.width(), size.height / image.height());
-    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.None);
+    copyImage(canvas, image, FilterMode.Linear, MipmapMode.None);
   });
 }
 

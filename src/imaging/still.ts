@@ -1,13 +1,6 @@
 'worklet';
 
-import {
-  BlendMode,
-  FilterMode,
-  MipmapMode,
-  Skia,
-  type SkCanvas,
-  type SkImage,
-} from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 
 import { createAppError } from '@/domain/errors';
 import { limitSize, type Size } from '@/domain/geometry';
@@ -19,7 +12,14 @@ import { createExifSegment, replaceJpegMetadata } from '@/export/exif';
 import { assembleJpeg, parseJpeg } from '@/export/jpeg';
 
 import { runWithDisposal } from './disposal';
-import { decodeImage, encodeBareJpeg, encodeJpeg, getImageSize, renderImage } from './images';
+import {
+  copyImage,
+  decodeImage,
+  encodeBareJpeg,
+  encodeJpeg,
+  getImageSize,
+  renderImage,
+} from './images';
 import { measureSharpness } from './sharpness';
 import { drawWatermark } from './watermark';
 
@@ -83,10 +83,7 @@ function createStillContent(source: StillSource, decoded: DecodedStill): StillCo
       canvas.translate(image.width(), 0);
       canvas.scale(-1, 1);
     }
-    const paint = Skia.Paint();
-    paint.setBlendMode(BlendMode.Src);
-    canvas.drawImageOptions(image, 0, 0, FilterMode.Nearest, MipmapMode.None, paint);
-    paint.dispose();
+    copyImage(canvas, image, FilterMode.Nearest, MipmapMode.None);
   };
   return { size: getImageSize(image), draw, colorProfile };
 }
@@ -112,7 +109,7 @@ export function encodeThumbnail(
   return runWithDisposal((track) => {
     const thumbnail = renderImage(context, size, (canvas) => {
       canvas.scale(size.width / image.width(), size.height / image.height());
-      canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
+      copyImage(canvas, image, FilterMode.Linear, MipmapMode.Nearest);
     });
     return encodeBareJpeg(track(thumbnail), THUMBNAIL_QUALITY, colorProfile);
   });
