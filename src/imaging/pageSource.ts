@@ -2,14 +2,13 @@
 
 import { Skia } from '@shopify/react-native-skia';
 
-import { createAppError } from '@/domain/errors';
 import { limitSize, type Size } from '@/domain/geometry';
 import type { ImagingContext } from '@/domain/imagingContext';
 import { isJpeg, parseJpeg } from '@/export/jpeg';
 
 import { runWithDisposal } from './disposal';
 import { decodeImage, encodeBareJpeg, getImageSize, renderImage, resizeImage } from './images';
-import { MAX_STILL_PIXEL_COUNT } from './still';
+import { requireSupportedSize } from './still';
 
 /** Leaves a page that fills three quarters of the photo its full 200 dpi. */
 const MAX_SOURCE_SIDE = 3200;
@@ -17,13 +16,6 @@ const SOURCE_QUALITY = 90;
 
 export interface EncodedSource extends Size {
   bytes: Uint8Array;
-}
-
-/** @throws `image_too_large` above `MAX_STILL_PIXEL_COUNT`. */
-function requireSupportedSize({ width, height }: Size): void {
-  if (width * height > MAX_STILL_PIXEL_COUNT) {
-    throw createAppError('image_too_large', `The image is ${width} × ${height} pixels.`);
-  }
 }
 
 /**

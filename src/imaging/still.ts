@@ -24,7 +24,7 @@ import { measureSharpness } from './sharpness';
 import { drawWatermark } from './watermark';
 
 export const STILL_QUALITY = 92;
-export const MAX_STILL_PIXEL_COUNT = 110_000_000;
+const MAX_STILL_PIXEL_COUNT = 110_000_000;
 const THUMBNAIL_SIDE = 480;
 const THUMBNAIL_QUALITY = 80;
 
@@ -54,6 +54,13 @@ export interface StillContent {
   colorProfile: Uint8Array[];
 }
 
+/** @throws `image_too_large` above `MAX_STILL_PIXEL_COUNT`. */
+export function requireSupportedSize({ width, height }: Size): void {
+  if (width * height > MAX_STILL_PIXEL_COUNT) {
+    throw createAppError('image_too_large', `The image is ${width} × ${height} pixels.`);
+  }
+}
+
 /**
  * Decodes without the colour profile, so that no platform converts the pixels and the same
  * profile describes the output.
@@ -63,9 +70,7 @@ function decodeUnmirrored(source: StillSource): DecodedStill {
   const { exifSegment, colorProfileSegments, imageSegments, size, componentCount } = parseJpeg(
     source.bytes,
   );
-  if (size.width * size.height > MAX_STILL_PIXEL_COUNT) {
-    throw createAppError('image_too_large', `The JPEG is ${size.width} × ${size.height} pixels.`);
-  }
+  requireSupportedSize(size);
   // A greyscale or CMYK profile cannot describe the RGB output.
   if (colorProfileSegments.length === 0 || componentCount !== 3) {
     return { image: decodeImage(source.bytes), colorProfile: [] };
