@@ -1,6 +1,29 @@
-import { dragFingers, expect, openApp, pressButton, test } from '../support/browser';
+import {
+  dragFingers,
+  expect,
+  openApp,
+  pressButton,
+  test,
+  waitForSharedFiles,
+} from '../support/browser';
+import { readPdf } from '../support/readPdf';
 
 const swipeLeft = (page) => dragFingers(page, [340, 40]);
+
+test('the stamped photos are sent as a searchable report', async ({ page }) => {
+  await openApp(page, '/gallery', { seed: 'captures' });
+  await page.getByRole('radio', { name: 'Stamped' }).click();
+  await pressButton(page, 'Select');
+  await page
+    .getByRole('button', { name: /^Select all/ })
+    .first()
+    .click();
+  await pressButton(page, 'Share');
+  await pressButton(page, /^Check-in report/);
+
+  const [report] = await waitForSharedFiles(page);
+  expect(readPdf(report.bytes).pages[0].text).toContain('Site A · north facade');
+});
 
 test('the viewer zooms, swipes and deletes', async ({ page }) => {
   await openApp(page, '/gallery', { seed: 'captures' });
